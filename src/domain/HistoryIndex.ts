@@ -1,0 +1,115 @@
+import type { Application } from './application';
+import { type DayNumber, getDayNumber } from './day';
+
+const NO_APPLICATIONS: readonly Application[] = [];
+
+function getApplicationDay(application: Application): DayNumber {
+  return getDayNumber(new Date(application.appliedAt));
+}
+
+function compareNewestFirst(first: Application, second: Application): number {
+  return (
+    Date.parse(second.appliedAt) - Date.parse(first.appliedAt) ||
+    Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
+    (first.id < second.id ? 1 : -1)
+  );
+}
+
+/**
+ * Every application record in memory, by id and by local day. It is updated in place, and sorts
+ * only what is read, so neither a write nor the launch sorts the whole history.
+ */
+export class HistoryIndex {
+  private readonly recordsById = new Map<string, Application>();
+  private readonly applicationsByDay = new Map<DayNumber, Application[]>();
+  private readonly sortedApplicationsCache = new Map<DayNumber, readonly Application[]>();
+  private sortedDaysCache: readonly DayNumber[] | null = null;
+  private applicationCount = 0;
+
+  /** Inserts `record`, or replaces the record that has its id. */
+  putRecord(record: Application): void {
+    const previous = this.recordsById.get(record.id);
+    if (previous && !previous.deleted) {
+      this.removeFromDay(previous);
+    }
+    this.recordsById.set(record.id, record);
+    if (!record.deleted) {
+      this.addToDay(record);
+    }
+  }
+
+  /** Replaces the contents with `records`, grouped in the device's current time zone. */
+  replaceRecords(records: readonly Application[]): void {
+    this.recordsById.clear();
+    this.applicationsByDay.clear();
+    this.sortedApplicationsCache.clear();
+    this.sortedDaysCache = null;
+    this.applicationCount = 0;
+    records.forEach(record => this.putRecord(record));
+  }
+
+  /** Returns the record with `id`, which may be a tombstone. */
+  getRecord(id: string): Application | undefined {
+    return this.recordsById.get(id);
+  }
+
+  /** Returns every record, tombstones included, in no particular order. */
+  getRecords(): Application[] {
+    return Array.from(this.recordsById.values());
+  }
+
+  /** Returns the applications of `day`, newest first: the same array until that day changes. */
+  getApplications(day: DayNumber): readonly Application[] {
+    const applications = this.applicationsByDay.get(day);
+    if (!applications) {
+      return NO_APPLICATIONS;
+    }
+    const sortedApplications =
+      this.sortedApplicationsCache.get(day) ?? [...applications].sort(compareNewestFirst);
+    this.sortedApplicationsCache.set(day, sortedApplications);
+    return sortedApplications;
+  }
+
+  /** Returns the days that have an application, oldest first. */
+  getLoggedDays(): readonly DayNumber[] {
+    this.sortedDaysCache ??= Array.from(this.applicationsByDay.keys()).sort(
+      (first, second) => first - second,
+    );
+    return this.sortedDaysCache;
+  }
+
+  isDayLogged(day: DayNumber): boolean {
+    return this.applicationsByDay.has(day);
+  }
+
+  /** Returns the number of records that are not tombstones. */
+  getApplicationCount(): number {
+    return this.applicationCount;
+  }
+
+  private addToDay(application: Application): void {
+    const day = getApplicationDay(application);
+    const applications = this.applicationsByDay.get(day);
+    if (applications) {
+      applications.push(application);
+      this.sortedApplicationsCache.delete(day);
+    } else {
+      this.applicationsByDay.set(day, [application]);
+      this.sortedDaysCache = null;
+    }
+    this.applicationCount += 1;
+  }
+
+  private removeFromDay(application: Application): void {
+    const day = getApplicationDay(application);
+    const remaining = this.getApplications(day).filter(({ id }) => id !== application.id);
+    if (remaining.length > 0) {
+      this.applicationsByDay.set(day, remaining);
+    } else {
+      this.applicationsByDay.delete(day);
+      this.sortedDaysCache = null;
+    }
+    this.sortedApplicationsCache.delete(day);
+    this.applicationCount -= 1;
+  }
+}

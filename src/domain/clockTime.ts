@@ -1,0 +1,27 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { set } from 'date-fns/set';
+
+/** A time of day as zero-padded 24-hour "HH:MM", so that string order is time order. */
+export type ClockTime = string;
+
+/**
+ * Returns `clockTime` on the local day of `date`. A time that a daylight saving transition skips
+ * moves forward by the length of the gap.
+ */
+export function setClockTime(date: Date, clockTime: ClockTime): Date {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return set(date, { hours, minutes, seconds: 0, milliseconds: 0 });
+}
+
+/** Returns the local time of day of `date`. */
+export function getClockTime(date: Date): ClockTime {
+  return [date.getHours(), date.getMinutes()].map(part => `${part}`.padStart(2, '0')).join(':');
+}
+
+/**
+ * Rounds `date` down to the minute. date-fns `startOfMinute` sets local fields, which moves an
+ * instant in the repeated hour of a daylight saving transition back by one hour.
+ */
+export function floorToMinute(date: Date): Date {
+  return new Date(Math.floor(date.getTime() / millisecondsInMinute) * millisecondsInMinute);
+}

@@ -1,0 +1,15 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+/** A calendar date in the device's current time zone, as the count of days since 1970-01-01. */
+export type DayNumber = number;
+
+/** Returns the day that contains `date` in the device's current time zone. */
+export function getDayNumber(date: Date): DayNumber {
+  const localTimestamp = date.getTime() - date.getTimezoneOffset() * millisecondsInMinute;
+  return Math.floor(localTimestamp / millisecondsInDay);
+}
+
+/** Returns the first instant of `day` in the device's current time zone. */
+export function getDayStart(day: DayNumber): Date {
+  return new Date(1970, 0, 1 + day);
+}
