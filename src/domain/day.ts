@@ -13,3 +13,8 @@ export function getDayNumber(date: Date): DayNumber {
 export function getDayStart(day: DayNumber): Date {
   return new Date(1970, 0, 1 + day);
 }
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(day: DayNumber): number {
+  return new Date(day * millisecondsInDay).getUTCDay();
+}

@@ -14,8 +14,6 @@ export const spfSchema = z
   .max(MAX_SPF, 'spfOutOfRange')
   .nullable();
 
-export const areasSchema = z.array(z.enum(BODY_AREAS));
-
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH, 'noteTooLong');
 
 const productTextSchema = z.string().trim().max(MAX_PRODUCT_TEXT_LENGTH, 'textTooLong');
@@ -33,3 +31,9 @@ export const idSchema = z.guid().toLowerCase();
 
 /** An ISO 8601 date and time with `Z` or a UTC offset. */
 export const timestampSchema = z.iso.datetime({ offset: true });
+
+export const applicationDetailsSchema = z.object({
+  spf: spfSchema,
+  areas: z.array(z.enum(BODY_AREAS)),
+  productId: idSchema.nullable(),
+});

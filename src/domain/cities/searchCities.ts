@@ -1,0 +1,41 @@
+import type { City } from './city';
+import { type CityList, getCity, normalizeCityName } from './cityList';
+
+const MAX_MATCH_COUNT = 25;
+
+/** A shorter query matches too many alternate names, which include airport codes. */
+const MIN_ALTERNATE_QUERY_LENGTH = 4;
+
+/** Returns the row indexes of the first lines of `searchIndex` that contain `text`. */
+function findRowIndexes(searchIndex: string, text: string): number[] {
+  const rowIndexes: number[] = [];
+  let matchOffset = searchIndex.indexOf(text);
+  while (matchOffset !== -1 && rowIndexes.length < MAX_MATCH_COUNT) {
+    const startOffset = searchIndex.indexOf('#', matchOffset) + 1;
+    const endOffset = searchIndex.indexOf('\n', startOffset);
+    rowIndexes.push(Number(searchIndex.slice(startOffset, endOffset)));
+    matchOffset = searchIndex.indexOf(text, endOffset);
+  }
+  return rowIndexes;
+}
+
+/**
+ * Returns the cities with a word that starts with `query`, largest first. An exact match is always
+ * included, however small the city. Partial matches of an alternate name come last.
+ */
+export function searchCities(cityList: CityList, query: string): City[] {
+  const text = normalizeCityName(query);
+  if (text === '') {
+    return [];
+  }
+  const alternateNameIndex =
+    text.length >= MIN_ALTERNATE_QUERY_LENGTH ? cityList.alternateNameIndex : '';
+  const primaryMatches = [
+    ...findRowIndexes(cityList.nameIndex, ` ${text}`),
+    ...findRowIndexes(cityList.nameIndex, `| ${text}|`),
+    ...findRowIndexes(alternateNameIndex, `| ${text}|`),
+  ].sort((first, second) => first - second);
+  const secondaryMatches = findRowIndexes(alternateNameIndex, `| ${text}`);
+  const rowIndexes = new Set([...primaryMatches, ...secondaryMatches]);
+  return [...rowIndexes].map(rowIndex => getCity(cityList, rowIndex));
+}

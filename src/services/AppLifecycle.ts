@@ -1,0 +1,4 @@
+export interface AppLifecycle {
+  isForeground(): boolean;
+  addForegroundListener(listener: () => void): void;
+}

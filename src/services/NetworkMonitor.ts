@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state, and again when it changes. */
+  addConnectionListener(listener: (isOnline: boolean) => void): void;
+}
