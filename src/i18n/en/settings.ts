@@ -1,0 +1,41 @@
+export const settings = {
+  title: 'Settings',
+  daily: {
+    title: 'Reminders',
+    enabled: 'Daily reminder',
+    time: 'Time',
+    weekendEnabled: 'Different on weekends',
+    weekendTime: 'Weekend time',
+  },
+  reapply: {
+    title: 'Reapplying',
+    enabled: 'Reapply reminder',
+    interval: 'Every',
+    labelGuidance:
+      "Follow your product's label for when to reapply, and reapply after swimming or sweating.",
+    between: 'Between',
+    and: 'and',
+    windowStart: 'Reminder hours start',
+    windowEnd: 'Reminder hours end',
+    invalidWindow: "The start must be earlier than the end. These hours haven't been saved.",
+    repeat: 'Keep reminding me',
+    repeatDetail: 'Repeats each interval until you log',
+    liveActivity: 'Live Activity',
+    liveActivityDetail: 'Lock Screen countdown',
+  },
+  snooze: 'Snooze for',
+  sendTest: 'Send a test reminder',
+  testSent: 'A test reminder will arrive in {{count}} seconds.',
+  logging: 'Logging',
+  quickLogDefaults: {
+    title: 'Quick log defaults',
+    empty: 'Time only',
+    note: 'Every one-tap log gets these details: from the app, a reminder, a widget, your watch or a Shortcut.',
+  },
+  appearance: {
+    title: 'Appearance',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+} as const;

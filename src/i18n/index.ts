@@ -1,0 +1,14 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { en } from './en';
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // The strings are never parsed as HTML.
+  interpolation: { escapeValue: false },
+});

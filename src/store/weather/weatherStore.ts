@@ -1,0 +1,113 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { roundCoordinates } from '../../domain/cities/city';
+import { CURRENT_LOCATION_KEY, type UvLocation } from '../../domain/uv/uvLocation';
+import type { UvSnapshot } from '../../domain/uv/uvSnapshot';
+import type { LocationFailure } from '../../services/LocationProvider';
+import type { Services } from '../../services/Services';
+import type { CoreStores } from '../coreStores';
+import { fetchForecast, fetchUvSnapshot } from './fetchWeather';
+import { createLocationStore, type LocationStore } from './locationStore';
+import { createWeatherCache, isExpired, type WeatherCache } from './weatherCache';
+
+export type WeatherFailure = LocationFailure | 'uvFailed' | 'forecastFailed';
+
+interface RequestState {
+  isLoading: boolean;
+  /** The result of the last completed request. */
+  failure: WeatherFailure | null;
+}
+
+export interface WeatherStore {
+  /** Keyed by location. */
+  state: StoreApi<Partial<Record<string, RequestState>>>;
+  cache: WeatherCache;
+  locations: LocationStore;
+  getSelectedSnapshot(): UvSnapshot | null;
+  /** Fetches the selected location's weather. A failure is reported in the state. */
+  reloadWeather(): Promise<void>;
+  /** Calls `reloadWeather` when the cache has expired or the last request failed. */
+  refreshWeather(options?: { shouldRetryFailure: boolean }): Promise<void>;
+  reset(): void;
+}
+
+export function createWeatherStore(services: Services, core: CoreStores): WeatherStore {
+  const { device, preferences, quarantine } = core;
+  const state = createStore<Partial<Record<string, RequestState>>>(() => ({}));
+  const cache = createWeatherCache({ storage: services.storage, quarantine });
+  const locations = createLocationStore(services, core);
+  const requestsInFlight = new Map<string, Promise<void>>();
+  let resetCount = 0;
+
+  function getLocationKeys(): string[] {
+    return [CURRENT_LOCATION_KEY, ...locations.state.getState().cities.map(city => city.id)];
+  }
+
+  async function fetchIntoCache({ key, city }: UvLocation): Promise<WeatherFailure | null> {
+    const resetCountAtStart = resetCount;
+    const position = city ?? (await services.locationProvider.getCoordinates());
+    if (typeof position === 'string') {
+      return position;
+    }
+    const coordinates = roundCoordinates(position);
+    const timeZone = city?.timeZone ?? device.state.getState().timeZone;
+    const { forecastEnabled } = preferences.state.getState();
+    const [snapshot, forecast] = await Promise.all([
+      fetchUvSnapshot(services, { ...coordinates, key, timeZone }),
+      forecastEnabled ? fetchForecast(services, coordinates).catch(() => null) : null,
+    ]);
+    // The user may have removed the city, or erased all data, during the request.
+    if (resetCount === resetCountAtStart && getLocationKeys().includes(key)) {
+      cache.updateEntry(key, forecast ? { snapshot, forecast } : { snapshot });
+    }
+    return forecastEnabled && !forecast ? 'forecastFailed' : null;
+  }
+
+  async function runRequest(location: UvLocation): Promise<void> {
+    const { key } = location;
+    state.setState({ [key]: { isLoading: true, failure: state.getState()[key]?.failure ?? null } });
+    const failure = await fetchIntoCache(location).catch((): WeatherFailure => 'uvFailed');
+    requestsInFlight.delete(key);
+    state.setState({ [key]: { isLoading: false, failure } });
+  }
+
+  async function reloadWeather(): Promise<void> {
+    const location = locations.getSelectedLocation();
+    if (location) {
+      const request = requestsInFlight.get(location.key) ?? runRequest(location);
+      requestsInFlight.set(location.key, request);
+      await request;
+    }
+  }
+
+  function isCacheExpired(locationKey: string): boolean {
+    const { snapshot, forecast } = cache.getEntry(locationKey);
+    const now = services.clock.getNow();
+    const { forecastEnabled } = preferences.state.getState();
+    return isExpired(snapshot, now) || (forecastEnabled && isExpired(forecast, now));
+  }
+
+  locations.state.subscribe(() => cache.retainEntries(getLocationKeys()));
+
+  return {
+    state,
+    cache,
+    locations,
+    reloadWeather,
+    getSelectedSnapshot() {
+      const location = locations.getSelectedLocation();
+      return (location && cache.getEntry(location.key).snapshot) ?? null;
+    },
+    async refreshWeather({ shouldRetryFailure } = { shouldRetryFailure: true }) {
+      const key = locations.getSelectedLocation()?.key;
+      if (key && (state.getState()[key]?.failure ? shouldRetryFailure : isCacheExpired(key))) {
+        await reloadWeather();
+      }
+    },
+    reset() {
+      resetCount += 1;
+      cache.reset();
+      locations.reset();
+      state.setState({}, true);
+    },
+  };
+}
