@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { formatISO } from 'date-fns/formatISO';
 import { subDays } from 'date-fns/subDays';
+import type { DayNumber } from './day';
 import type { VersionedRecord } from './record';
 
 export const BODY_AREAS = [
@@ -29,7 +30,7 @@ export type ApplicationSource = (typeof APPLICATION_SOURCES)[number];
 export const MIN_SPF = 1;
 export const MAX_SPF = 100;
 export const MAX_NOTE_LENGTH = 500;
-export const MAX_AGE_DAYS = 365;
+const MAX_AGE_DAYS = 365;
 const MAX_FUTURE_MINUTES = 5;
 const REPEATED_LOG_THRESHOLD_MS = 60_000;
 
@@ -83,4 +84,9 @@ export function getAppliedAtError(appliedAt: Date, now: Date): 'inFuture' | 'too
 /** Returns whether a quick log at `now` is within 60 seconds of `previous`. */
 export function isRepeatedLog(previous: Application, now: Date): boolean {
   return Math.abs(now.getTime() - Date.parse(previous.appliedAt)) <= REPEATED_LOG_THRESHOLD_MS;
+}
+
+/** Returns whether the whole past of `day` is within the limits of `getAppliedAtError`. */
+export function canAddToDay(day: DayNumber, today: DayNumber): boolean {
+  return day <= today && today - day < MAX_AGE_DAYS;
 }

@@ -25,3 +25,8 @@ export function getClockTime(date: Date): ClockTime {
 export function floorToMinute(date: Date): Date {
   return new Date(Math.floor(date.getTime() / millisecondsInMinute) * millisecondsInMinute);
 }
+
+/** Returns `clockTime` on a day that has no daylight saving transition in any time zone. */
+export function getClockTimeDate(clockTime: ClockTime): Date {
+  return setClockTime(new Date(2024, 0, 10), clockTime);
+}

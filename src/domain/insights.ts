@@ -1,5 +1,6 @@
+import { startOfMonth } from 'date-fns/startOfMonth';
 import type { Application, BodyArea } from './application';
-import { type DayNumber, getWeekday } from './day';
+import { type DayNumber, getDayStart, getWeekday } from './day';
 import type { HistoryIndex } from './HistoryIndex';
 
 export const INSIGHTS_DAY_COUNT = 365;
@@ -23,6 +24,8 @@ export interface Insights {
   loggedDayCount: number;
   applicationCount: number;
   rates: LoggingRate[];
+  /** Each value is the timestamp of the start of a month. Newest first. */
+  loggedDaysByMonth: UsageCount<number>[];
   /** Indexed by weekday; 0 is Sunday. */
   countsByWeekday: number[];
   /** Indexed by local hour. */
@@ -72,11 +75,13 @@ export function buildInsights(history: HistoryIndex, today: DayNumber): Insights
   const weekdays = loggedDays.flatMap(day =>
     history.getApplications(day).map(() => getWeekday(day)),
   );
+  const months = loggedDays.map(day => startOfMonth(getDayStart(day)).getTime());
   const hours = applications.map(({ appliedAt }) => new Date(appliedAt).getHours());
   return {
     loggedDayCount: loggedDays.length,
     applicationCount: applications.length,
     rates: RATE_PERIOD_DAYS.map(periodDays => getLoggingRate(history, today, periodDays)),
+    loggedDaysByMonth: [...countValues(months)].map(([value, count]) => ({ value, count })),
     countsByWeekday: buildHistogram(weekdays, 7),
     countsByHour: buildHistogram(hours, 24),
     productIdCounts: rankValues(applications.flatMap(({ productId }) => productId ?? [])),

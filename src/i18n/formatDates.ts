@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { type DayNumber, getDayStart } from '../domain/day';
+import { type DayNumber, getDayNumber, getDayStart } from '../domain/day';
 import type { DeviceLocale } from '../services/LocaleProvider';
 import { i18n } from '.';
 
@@ -39,6 +39,12 @@ export function formatRelativeDay(day: DayNumber, today: DayNumber, locale: Devi
   }
   const weekday = format(getDayStart(day), locale.isMonthFirst ? 'EEE,' : 'EEE');
   return `${weekday} ${formatDate(day, today, locale)}`;
+}
+
+/** "Today, 14:30". */
+export function formatDayAndTime(date: Date, today: DayNumber, locale: DeviceLocale): string {
+  const day = formatRelativeDay(getDayNumber(date), today, locale);
+  return i18n.t('common.dayAndTime', { day, time: formatTime(date, locale) });
 }
 
 /** Returns the name of `weekday`, where 0 is Sunday. */

@@ -1,11 +1,20 @@
 import type { ApplicationDetails, BodyArea } from '../domain/application';
+import type { City } from '../domain/cities/city';
 import type { Product } from '../domain/product';
+import { getUvReading } from '../domain/uv/uvLevel';
 import type { DeviceLocale } from '../services/LocaleProvider';
 import { i18n } from '.';
 
+type OptionalText = string | false | null | undefined;
+
 /** Joins the non-empty `parts` with a middle dot. */
-export function joinDetails(parts: (string | false | null | undefined)[]): string {
+export function joinDetails(parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty `parts` into one accessibility label. */
+export function joinSpokenParts(parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
 }
 
 /** "1h 20m" (`narrow`), "1 hour 20 min" (`short`) or "1 hour 20 minutes" (`long`). */
@@ -52,4 +61,15 @@ export function formatProductSummary(product: Product): string {
     formatSpf(product.spf),
     i18n.t(`products.formNames.${product.form}`),
   ]);
+}
+
+/** "UV 6, High". */
+export function formatUvReading(uv: number): string {
+  const { index, level } = getUvReading(uv);
+  return i18n.t('uv.reading', { index, level: i18n.t(`uv.levels.${level}`) });
+}
+
+/** "England, United Kingdom". */
+export function formatCityArea({ region, country }: City): string {
+  return region ? `${region}, ${country}` : country;
 }

@@ -6,9 +6,8 @@ export interface ExportFile {
 
 export interface PickedFile {
   byteCount: number;
-  /** Rejects when the file is not UTF-8 text. */
+  /** Decodes the file as UTF-8. An invalid byte becomes U+FFFD. */
   readText(): Promise<string>;
-  removeTemporaryCopy(): Promise<void>;
 }
 
 export interface FileTransfer {

@@ -5,6 +5,9 @@ export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 100;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
+/** What a UTF-8 decoder produces for an invalid byte. An export contains it only as an escape. */
+export const REPLACEMENT_CHARACTER = '\uFFFD';
+
 export interface Backup extends RecordSet {
   version: typeof BACKUP_VERSION;
   exportedAt: string;
@@ -32,5 +35,5 @@ export function serializeBackup(records: RecordSet, settings: Settings, now: Dat
     products: records.products,
     settings,
   };
-  return JSON.stringify(backup);
+  return JSON.stringify(backup).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../fieldSchemas';
 import { processInChunks } from '../processInChunks';
 import { applicationSchema, productSchema } from '../recordSchemas';
-import { type Backup, BACKUP_VERSION, InvalidBackupError } from './backup';
+import { type Backup, BACKUP_VERSION, InvalidBackupError, REPLACEMENT_CHARACTER } from './backup';
 import { settingsSchema } from './settingsSchema';
 
 /** The fields that identify a backup of any version. */
@@ -22,6 +22,10 @@ function getInvalidField(error: z.ZodError): string {
 }
 
 function parseJson(text: string): unknown {
+  // A file saved in another encoding would otherwise import with damaged notes and names.
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    throw new InvalidBackupError({ code: 'notText' });
+  }
   try {
     // `trimStart` also removes a byte order mark, which `JSON.parse` rejects.
     return JSON.parse(text.trimStart());

@@ -21,20 +21,24 @@ function findRowIndexes(searchIndex: string, text: string): number[] {
 
 /**
  * Returns the cities with a word that starts with `query`, largest first. An exact match is always
- * included, however small the city. Partial matches of an alternate name come last.
+ * included, however small the city. Alternate names, many of them historical, match last, unless
+ * only an alternate name matches exactly. Text after a comma, such as a country, is ignored.
  */
 export function searchCities(cityList: CityList, query: string): City[] {
-  const text = normalizeCityName(query);
+  const text = normalizeCityName(query.replace(/,.*/, ''));
   if (text === '') {
     return [];
   }
   const alternateNameIndex =
     text.length >= MIN_ALTERNATE_QUERY_LENGTH ? cityList.alternateNameIndex : '';
-  const primaryMatches = [
-    ...findRowIndexes(cityList.nameIndex, ` ${text}`),
-    ...findRowIndexes(cityList.nameIndex, `| ${text}|`),
-    ...findRowIndexes(alternateNameIndex, `| ${text}|`),
-  ].sort((first, second) => first - second);
+  const exactNameMatches = findRowIndexes(cityList.nameIndex, `| ${text}|`);
+  const exactMatches =
+    exactNameMatches.length > 0
+      ? exactNameMatches
+      : findRowIndexes(alternateNameIndex, `| ${text}|`);
+  const primaryMatches = [...findRowIndexes(cityList.nameIndex, ` ${text}`), ...exactMatches].sort(
+    (first, second) => first - second,
+  );
   const secondaryMatches = findRowIndexes(alternateNameIndex, `| ${text}`);
   const rowIndexes = new Set([...primaryMatches, ...secondaryMatches]);
   return [...rowIndexes].map(rowIndex => getCity(cityList, rowIndex));

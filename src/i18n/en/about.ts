@@ -21,6 +21,7 @@ export const about = {
   },
   disclaimer:
     "Daycoat keeps a log and reminds you. It can't tell how much sun your skin can take, and it isn't medical advice. Follow your product's label.",
+  license: 'Licence',
   licenses: 'Licences',
   licensesSummary: 'Fonts, city data and open-source software',
 } as const;

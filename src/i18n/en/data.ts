@@ -37,9 +37,10 @@ export const data = {
     introTitle: 'Bring in a backup',
     introMessage: "Choose a Daycoat backup file. You'll see what will change before anything does.",
     chooseFile: 'Choose a file',
-    chooseAnotherFile: 'Choose another file',
+    inProgress: 'The import is still running.',
     validating: 'Checking the file…',
     merging: 'Importing…',
+    percent: '{{percent}}%',
     reviewTitle: 'What will change',
     exportedOn: 'Backup of {{date}}',
     mergeNote:
@@ -59,7 +60,7 @@ export const data = {
     nothingChanged: 'Nothing was changed.',
     reasons: {
       tooLarge: 'It is larger than {{megabytes}} MB.',
-      notText: "It couldn't be read as UTF-8 text.",
+      notText: "It isn't UTF-8 text. If you edited it, save it again as UTF-8.",
       notJson: "It is cut short, damaged, or isn't JSON saved as UTF-8.",
       notBackup: "It wasn't exported by Daycoat.",
       newerVersion: 'It is a version {{version}} backup. Update Daycoat to import it.',
@@ -80,7 +81,9 @@ export const data = {
     cloudNote: 'If you synced on your last iPhone, turn sync on to bring your history back.',
     fileTitle: 'From a backup file',
     fileDetail: 'A file exported from Daycoat',
-    localCount: 'On this iPhone',
+    localCount_zero: 'No applications are on this iPhone yet.',
+    localCount_one: '{{count}} application is on this iPhone.',
+    localCount_other: '{{count, number}} applications are on this iPhone.',
   },
   erase: {
     action: 'Erase all data on this iPhone',

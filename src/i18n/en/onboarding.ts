@@ -26,7 +26,7 @@ export const onboarding = {
     allow: 'Allow notifications',
   },
   dailyTime: {
-    title: 'When does your day start?',
+    title: 'Pick a daily time',
     message: "If you haven't logged by then, you'll get one reminder.",
     picker: 'Daily reminder time',
     confirm: 'Remind me at {{time}}',

@@ -19,8 +19,6 @@ export const reminders = {
     denied: 'Notifications are off in system settings',
     undetermined: 'Reminders are off until you allow notifications',
     missedReapply: "You won't be notified at {{time}}.",
-    openSettings: 'Open',
-    openSettingsLabel: 'Open system settings',
     turnOn: 'Turn on',
     turnOnLabel: 'Turn on notifications',
   },

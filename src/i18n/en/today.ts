@@ -27,13 +27,12 @@ export const today = {
     disabled: 'Reapply reminders are off.',
     summary: "Today's summary",
     suppressed: 'Done for today',
-    suppressedDetail: 'No more reapply reminders until your next log.',
   },
   actions: {
     changeHours: 'Reminder hours',
-    enableReapply: 'Turn on reminders',
+    enableReapply: 'Reminders',
     suppress: 'Done for today',
-    resume: 'Resume reminders',
+    resume: 'Not done yet',
   },
   timeline: {
     title: "Today's timeline",

@@ -11,7 +11,8 @@ export const uv = {
   },
   index: 'UV {{index}}',
   reading: 'UV {{index}}, {{level}}',
-  now: 'Now',
+  nowTitle: 'UV now',
+  hourTitle: 'UV at {{time}}',
   peak: 'Peak',
   peakValue: '{{index}} at {{time}}',
   noPeak: 'No UV today',
@@ -33,7 +34,7 @@ export const uv = {
   sourcesLabel: 'Sources of weather data',
   loading: 'Loading UV',
   chart: {
-    label: 'Day chart',
+    label: 'Day chart.',
     uvSummary: 'UV peaks at {{index}} at {{time}}.',
     applications: 'Applied at {{times}}.',
     noApplications: 'Nothing logged.',
@@ -45,7 +46,6 @@ export const uv = {
     toggleLabel: '{{action}} hourly UV',
   },
   location: {
-    group: 'Location',
     current: 'Current location',
     earlier: 'Where you were at {{time}}',
     promptTitle: "See today's UV",
@@ -55,7 +55,6 @@ export const uv = {
     chooseCityInstead: 'Choose a city instead',
     locationDenied: "Daycoat isn't allowed to use your location.",
     locationUnavailable: "Your location couldn't be found.",
-    openSettings: 'Open system settings',
   },
   unavailable: {
     title: 'UV unavailable',
@@ -64,15 +63,13 @@ export const uv = {
   },
   cities: {
     title: 'Cities',
+    manage: 'Add or remove cities',
     search: 'Search for a city',
-    clear: 'Clear search',
     saved: 'Saved cities',
     remove: 'Remove {{name}}',
-    hint: 'Search works offline, for towns and cities of 15,000 people or more.',
-    loadFailed: "The city list couldn't be loaded.",
-    noMatchTitle: 'No city matches "{{query}}"',
+    hint: 'Works offline, for places of 15,000 people or more. City data from GeoNames (CC BY 4.0).',
+    noMatchTitle: 'No city found',
     noMatchMessage: 'Check the spelling, or try a larger town nearby.',
-    credit: 'City data from GeoNames, CC BY 4.0',
   },
   forecast: {
     title: 'Forecast',

@@ -3,8 +3,9 @@ export const waterTimer = {
   timerTitle: 'Start a timer',
   timerMessage:
     'Pick the water resistance time on your label. It counts the time you spend swimming or sweating.',
-  productDuration: '{{name}} is labelled {{minutes}} minutes.',
-  productNotResistant: "{{name}} isn't saved as water resistant. Reapply as soon as you're out.",
+  productDuration: 'The product you logged is labelled {{minutes}} minutes.',
+  productNotResistant:
+    "The product you logged isn't saved as water resistant. Reapply as soon as you're out.",
   start: 'Going in',
   finishedTitle: 'Already been in?',
   finishedMessage: 'Water, sweat and towels take sunscreen off. Dry off and reapply now.',

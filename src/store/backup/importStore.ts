@@ -43,16 +43,10 @@ export interface ImportStore {
 }
 
 async function readBackupText(file: PickedFile): Promise<string> {
-  try {
-    if (file.byteCount > MAX_BACKUP_BYTES) {
-      throw new InvalidBackupError({ code: 'tooLarge' });
-    }
-    return await file.readText().catch(() => {
-      throw new InvalidBackupError({ code: 'notText' });
-    });
-  } finally {
-    await file.removeTemporaryCopy();
+  if (file.byteCount > MAX_BACKUP_BYTES) {
+    throw new InvalidBackupError({ code: 'tooLarge' });
   }
+  return file.readText();
 }
 
 export function createImportStore(

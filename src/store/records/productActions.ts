@@ -13,7 +13,7 @@ export interface ProductActions {
 }
 
 export function createProductActions(
-  { clock, createId }: Services,
+  { clock }: Services,
   { records, settings }: CoreStores,
 ): ProductActions {
   return {

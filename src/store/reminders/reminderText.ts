@@ -35,7 +35,7 @@ export function addReminderText(
 ): (PlannedReminder & PendingReminder)[] {
   const { locale, latestApplication, uvSnapshot } = context;
   const peaksByDay = uvSnapshot && getPeaksByDay(uvSnapshot);
-  const time = latestApplication && formatTime(new Date(latestApplication.appliedAt), locale);
+  const time = latestApplication ? formatTime(new Date(latestApplication.appliedAt), locale) : '';
   const textByCategory = {
     daily: { title: i18n.t('reminders.daily.title'), body: i18n.t('reminders.daily.body') },
     reapply: {

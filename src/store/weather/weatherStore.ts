@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { roundCoordinates } from '../../domain/cities/city';
 import { CURRENT_LOCATION_KEY, type UvLocation } from '../../domain/uv/uvLocation';
 import type { UvSnapshot } from '../../domain/uv/uvSnapshot';
-import type { LocationFailure } from '../../services/LocationProvider';
+import { isLocationFailure, type LocationFailure } from '../../services/LocationProvider';
 import type { Services } from '../../services/Services';
 import type { CoreStores } from '../coreStores';
 import { fetchForecast, fetchUvSnapshot } from './fetchWeather';
@@ -45,7 +45,7 @@ export function createWeatherStore(services: Services, core: CoreStores): Weathe
   async function fetchIntoCache({ key, city }: UvLocation): Promise<WeatherFailure | null> {
     const resetCountAtStart = resetCount;
     const position = city ?? (await services.locationProvider.getCoordinates());
-    if (typeof position === 'string') {
+    if (isLocationFailure(position)) {
       return position;
     }
     const coordinates = roundCoordinates(position);
