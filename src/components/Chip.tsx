@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { type ColorName, createStyleHook, MIN_TOUCH_SIZE, radii } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+import { Typography } from './Typography';
+
+interface ChipProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  isFilled?: boolean;
+}
+
+/** A pill-shaped control that is as wide as its label. */
+export function Chip({
+  label,
+  icon,
+  iconColor,
+  isFilled = false,
+  style,
+  ...touchableProps
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isFilled ? 'onPrimary' : 'foreground';
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.chip, isFilled && styles.filled, style]}
+      {...touchableProps}
+    >
+      {icon && <Icon name={icon} color={iconColor ?? color} size={13} />}
+      <Typography variant="label" color={color}>
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingHorizontal: 13,
+    paddingVertical: 4,
+    borderRadius: radii.statusCard,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.secondaryBackground,
+  },
+  filled: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

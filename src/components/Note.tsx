@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { CARD_PADDING } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+interface NoteProps {
+  text: string;
+  icon?: IconName;
+  color?: 'mutedForeground' | 'error';
+}
+
+/** A short explanation beside the control that it concerns. */
+export function Note({
+  text,
+  icon = 'circle-info',
+  color = 'mutedForeground',
+}: NoteProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.note, !isLargeText && styles.row]}>
+      <Icon name={icon} color={color} />
+      <Typography variant="caption" color={color}>
+        {text}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { columnGap: 12, rowGap: 4, paddingHorizontal: CARD_PADDING, paddingVertical: 4 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+});
