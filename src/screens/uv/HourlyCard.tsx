@@ -1,0 +1,40 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { TextButton } from '../../components/TextButton';
+import { useChartModel } from '../../components/weather/chart/useChartModel';
+import { UvRow } from '../../components/weather/UvRow';
+import type { Weather } from '../../hooks/useWeather';
+import { formatUvReading } from '../../i18n/formatValues';
+
+/** The hours of the chart as a list. */
+export function HourlyCard({ weather }: { weather: Weather }): ReactNode {
+  const { t } = useTranslation();
+  const { hours } = useChartModel(weather);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const action = t(isExpanded ? 'uv.hourly.hide' : 'uv.hourly.show');
+
+  return (
+    <Card
+      title={t('uv.hourly.title')}
+      accessory={
+        <TextButton
+          label={action}
+          aria-label={t('uv.hourly.toggleLabel', { action })}
+          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      }
+    >
+      {isExpanded &&
+        hours.map(({ time, uv }) => (
+          <UvRow
+            key={time}
+            title={weather.formatLocalTime(time)}
+            uv={uv}
+            accessibilityLabel={`${weather.formatLocalTime(time)}, ${formatUvReading(uv)}`}
+          />
+        ))}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { showLinkError } from '../../components/toast/showToast';
+import { CitySearch } from '../../components/weather/CitySearch';
+import { useAppStore, useServices } from '../../hooks/useAppContext';
+import type { LocationFailure } from '../../services/LocationProvider';
+
+export function LocationFailureCard({ failure }: { failure: LocationFailure }): ReactNode {
+  const { t } = useTranslation();
+  const { weather } = useAppStore();
+  const { systemUi } = useServices();
+  const actions = {
+    locationDenied: {
+      label: t('common.openSettings'),
+      accessibilityLabel: t('common.openSettingsLabel'),
+      onPress: () => systemUi.openAppSettings().catch(showLinkError),
+    },
+    locationUnavailable: { label: t('common.retry'), onPress: weather.reloadWeather },
+  };
+
+  return (
+    <Card title={t('uv.location.chooseCityInstead')}>
+      <Banner
+        icon="location-crosshairs"
+        title={t(`uv.location.${failure}`)}
+        action={actions[failure]}
+      />
+      <CitySearch />
+    </Card>
+  );
+}

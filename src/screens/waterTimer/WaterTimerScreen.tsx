@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card, CardText } from '../../components/Card';
+import { ChipGroup } from '../../components/ChipGroup';
+import { SheetScreen } from '../../components/layout/SheetScreen';
+import { Note } from '../../components/Note';
+import { PermissionBanner } from '../../components/PermissionBanner';
+import { runWrite } from '../../components/toast/showToast';
+import { ToggleButton } from '../../components/ToggleButton';
+import {
+  getDefaultWaterTimerMinutes,
+  WATER_TIMER_MINUTES,
+} from '../../domain/reminders/waterTimer';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useRecords } from '../../hooks/useStoreState';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function WaterTimerScreen({ navigation }: RootScreenProps<'WaterTimer'>): ReactNode {
+  const { t } = useTranslation();
+  const { overrides } = useAppStore();
+  const productsById = useRecords('productsById');
+  const productId = useRecords('todayApplications')[0]?.productId;
+  const product = productId ? productsById.get(productId) : undefined;
+  const [selectedMinutes, setSelectedMinutes] = useState(getDefaultWaterTimerMinutes(product));
+
+  function saveAndClose(write: () => void): void {
+    runWrite(() => {
+      write();
+      navigation.goBack();
+    });
+  }
+
+  return (
+    <SheetScreen title={t('waterTimer.title')}>
+      <Card title={t('waterTimer.timerTitle')}>
+        <CardText text={t('waterTimer.timerMessage')} />
+        <ChipGroup>
+          {WATER_TIMER_MINUTES.map(minutes => (
+            <ToggleButton
+              key={minutes}
+              label={t('common.duration.long.minutes', { count: minutes })}
+              isSelected={minutes === selectedMinutes}
+              onPress={() => setSelectedMinutes(minutes)}
+            />
+          ))}
+        </ChipGroup>
+        {product && (
+          <Note
+            icon="water"
+            text={
+              product.waterResistantMinutes > 0
+                ? t('waterTimer.productDuration', { minutes: product.waterResistantMinutes })
+                : t('waterTimer.productNotResistant')
+            }
+          />
+        )}
+        <PermissionBanner />
+        <Button
+          icon="person-swimming"
+          label={t('waterTimer.start')}
+          onPress={() => saveAndClose(() => overrides.startWaterTimer(selectedMinutes))}
+        />
+      </Card>
+      <Card title={t('waterTimer.finishedTitle')}>
+        <CardText text={t('waterTimer.finishedMessage')} />
+        <Button
+          variant="secondary"
+          icon="water-ladder"
+          label={t('waterTimer.expire')}
+          onPress={() => saveAndClose(overrides.expireWaterTimer)}
+        />
+      </Card>
+      <Note text={t('waterTimer.intervalNote')} />
+    </SheetScreen>
+  );
+}
