@@ -1,0 +1,12 @@
+import { Alert } from 'react-native';
+import type { Dialogs } from '../services/Dialogs';
+
+export const dialogs: Dialogs = {
+  requestConfirmation: ({ title, message, confirmLabel, cancelLabel }) =>
+    new Promise(resolve => {
+      Alert.alert(title, message, [
+        { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+      ]);
+    }),
+};
