@@ -48,7 +48,7 @@ const MISSING_IN_HERMES = [
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'coverage/', 'ios/', 'vendor/'],
+  ignorePatterns: ['build/', 'coverage/', '/ios/', 'vendor/'],
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
     'no-empty': 'error',

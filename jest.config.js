@@ -16,8 +16,10 @@ module.exports = {
   roots: ['<rootDir>/test', '<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
+  fakeTimers: { enableGlobally: true },
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/setUpLibraries.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
 };
