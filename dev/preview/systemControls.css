@@ -81,6 +81,8 @@ div:has(> input[role='switch']) {
     border-radius: 16px !important;
   }
   & > :nth-child(2) {
+    position: absolute;
+    top: 2px;
     left: 2px;
     width: 27px !important;
     height: 27px !important;

@@ -9,7 +9,7 @@ export const fixedColors = {
   onGradient: '#FFFFFF',
   onGradientMuted: '#F1F5F0',
   /** Translucent, over a gradient. */
-  gradientOverlay: '#00000038',
+  gradientOverlay: '#FFFFFF1A',
   onUvLevel: '#1A1200',
   shadow: '#00000040',
 };

@@ -47,7 +47,11 @@ function ForecastRow({ day, timeZone }: { day: ForecastDay; timeZone: string }):
       })}
     >
       <View style={styles.icon}>
-        <Icon name={CONDITION_ICONS[day.condition]} size={15} />
+        <Icon
+          name={CONDITION_ICONS[day.condition]}
+          size={15}
+          color={day.condition === 'clear' ? 'highlight' : 'mutedForeground'}
+        />
       </View>
       <Typography variant="caption" color="mutedForeground">
         {t('uv.forecast.temperatures', { high, low })}

@@ -9,6 +9,7 @@ import { isLocationFailure } from '../../services/LocationProvider';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../Icon';
+import { ListRow } from '../ListRow';
 import { Skeleton } from '../Skeleton';
 import { runWrite } from '../toast/showToast';
 
@@ -42,11 +43,12 @@ export function UvPlaceholder({ weather }: { weather: Weather | null }): ReactNo
 
   if (!weather) {
     return (
-      <EmptyState
-        icon="sun"
-        title={t('uv.location.promptTitle')}
-        message={t('uv.location.promptMessage')}
-      >
+      <>
+        <ListRow
+          icon="cloud-sun"
+          title={t('uv.location.promptTitle')}
+          subtitle={t('uv.location.promptMessage')}
+        />
         <ActionRow
           actions={[
             {
@@ -57,7 +59,7 @@ export function UvPlaceholder({ weather }: { weather: Weather | null }): ReactNo
             { icon: 'magnifying-glass', label: t('uv.location.chooseCity'), onPress: openCities },
           ]}
         />
-      </EmptyState>
+      </>
     );
   }
   if (weather.isLoading || !weather.failure) {

@@ -54,7 +54,12 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.row,
     backgroundColor: colors.tertiaryBackground,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   title: { minWidth: 50 },
   badge: { alignItems: 'flex-end', minWidth: 88 },

@@ -37,7 +37,7 @@ export function WeatherSource({
 
   return (
     <View style={[styles.container, isLargeText ? styles.stacked : styles.row]}>
-      <Typography variant="caption" color="mutedForeground">
+      <Typography variant="caption" color="mutedForeground" style={styles.text}>
         {joinDetails([
           getSourceMark(snapshot),
           fetchDay !== today && t('uv.earlierForecast', { weekday }),
@@ -65,8 +65,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 12,
-    minHeight: 44,
     marginVertical: -6,
   },
+  text: { paddingVertical: 12 },
   stacked: { alignItems: 'flex-start' },
 });

@@ -49,7 +49,7 @@ export const uv = {
     current: 'Current location',
     earlier: 'Where you were at {{time}}',
     promptTitle: "See today's UV",
-    promptMessage: 'Use your location or pick a city. Where you are is never stored.',
+    promptMessage: 'Where you are is never stored.',
     useCurrent: 'Use my location',
     chooseCity: 'Choose a city',
     chooseCityInstead: 'Choose a city instead',

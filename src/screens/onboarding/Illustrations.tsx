@@ -11,10 +11,10 @@ import { formatTime } from '../../i18n/formatDates';
 import { formatDuration } from '../../i18n/formatValues';
 import { type ColorName, createStyleHook, gradients, radii, useColors } from '../../theme';
 
-const COMPACT_WINDOW_HEIGHT = 700;
+const COMPACT_WINDOW_HEIGHT = 820;
 
-function useGraphicSize(): number {
-  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 132 : 190;
+function useGraphicSize(compactSize = 132): number {
+  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? compactSize : 190;
 }
 
 interface LabelProps {
@@ -38,12 +38,17 @@ function Label({ text, icon, background, color }: LabelProps): ReactNode {
   );
 }
 
-export function IconIllustration({ icon, size }: { icon: IconName; size?: number }): ReactNode {
-  const defaultSize = useGraphicSize();
-  const ringSize = size ?? defaultSize;
+export function IconIllustration({
+  icon,
+  compactSize,
+}: {
+  icon: IconName;
+  compactSize?: number;
+}): ReactNode {
+  const size = useGraphicSize(compactSize);
   return (
-    <CountdownRing size={ringSize} fraction={1}>
-      <Icon name={icon} color="onGradient" size={ringSize * 0.3} />
+    <CountdownRing size={size} fraction={1}>
+      <Icon name={icon} color="onGradient" size={size * 0.3} />
     </CountdownRing>
   );
 }

@@ -56,7 +56,6 @@ export function WindowRow({ savedWindow, onChange }: WindowRowProps): ReactNode 
         </Typography>
         {renderValue('windowEnd')}
       </ListRow>
-      <FieldError message={invalidWindow ? t('settings.reapply.invalidWindow') : undefined} />
       {expandedField && (
         <ClockTimeWheel
           key={expandedField}
@@ -65,6 +64,7 @@ export function WindowRow({ savedWindow, onChange }: WindowRowProps): ReactNode 
           onChange={value => changeField(expandedField, value)}
         />
       )}
+      <FieldError message={invalidWindow ? t('settings.reapply.invalidWindow') : undefined} />
     </>
   );
 }

@@ -35,6 +35,7 @@ export function StatusCard(): ReactNode {
     now,
     locale,
     applicationCount: applications.length,
+    reapplyIntervalMin: reminderState.settings.reapplyIntervalMin,
     snoozeTime: snooze && new Date(snooze.fireAt),
     protectionHours: protectionRange
       ? {

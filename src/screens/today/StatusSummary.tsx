@@ -105,5 +105,5 @@ export function StatusSummary({
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: 6 },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 1 },
 });

@@ -5,6 +5,13 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Entrance } from '../../components/Entrance';
 import { useRecords } from '../../hooks/useStoreState';
+import { useWeather } from '../../hooks/useWeather';
+import { CompactChart } from './CompactChart';
+
+/** The application track, shown here while the UV card has no curve to draw it under. */
+function TrackWithoutUv(): ReactNode {
+  return useWeather()?.uvDay ? null : <CompactChart weather={null} />;
+}
 
 export function TimelineCard(): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +23,11 @@ export function TimelineCard(): ReactNode {
       title={t('today.timeline.title')}
       accessory={count > 0 && t('common.applicationCount', { count })}
     >
-      {count === 0 && <EmptyState icon="droplet" message={t('today.timeline.empty')} />}
+      {count === 0 ? (
+        <EmptyState icon="droplet" message={t('today.timeline.empty')} />
+      ) : (
+        <TrackWithoutUv />
+      )}
       {applications.map(application => (
         <Entrance key={application.id}>
           <ApplicationRow application={application} />

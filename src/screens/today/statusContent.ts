@@ -33,6 +33,7 @@ interface StatusContext {
   now: Date;
   locale: DeviceLocale;
   applicationCount: number;
+  reapplyIntervalMin: number;
   snoozeTime: Date | null;
   /** Today's hours with UV 3 or more, already formatted. */
   protectionHours: { start: string; end: string } | null;
@@ -95,7 +96,7 @@ function getIdleContent(status: IdleStatus, context: StatusContext): StatusConte
     const isSuppressed = status.kind === 'suppressed';
     return {
       gradient: 'idle',
-      graphic: { kind: 'icon', icon: isSuppressed ? 'check' : 'moon', fraction: 1 },
+      graphic: { kind: 'icon', icon: isSuppressed ? 'check' : 'moon', fraction: 0 },
       overline: i18n.t(isSuppressed ? 'today.status.suppressed' : 'today.status.summary'),
       headline: i18n.t('common.applicationCount', { count: applicationCount }),
       headlineVariant: 'heading',
@@ -103,13 +104,14 @@ function getIdleContent(status: IdleStatus, context: StatusContext): StatusConte
     };
   }
   const appliedAt = new Date(status.application.appliedAt);
-  const elapsedMinutes = differenceInMinutes(now, appliedAt);
+  const elapsedMinutes = Math.max(0, differenceInMinutes(now, floorToMinute(appliedAt)));
+  const fraction = Math.max(0, 1 - elapsedMinutes / context.reapplyIntervalMin);
   return {
     gradient: 'idle',
-    graphic: { kind: 'icon', icon: 'droplet', fraction: 1 },
+    graphic: { kind: 'icon', icon: 'droplet', fraction },
     overline: i18n.t('today.status.appliedAt', { time: formatTime(appliedAt, locale) }),
     headline:
-      elapsedMinutes < 1
+      elapsedMinutes === 0
         ? i18n.t('today.status.justNow')
         : i18n.t('today.status.timeAgo', { duration: formatDuration(elapsedMinutes, 'narrow') }),
     headlineVariant: 'title',

@@ -38,14 +38,14 @@ export function DayChart(props: DayChartProps): ReactNode {
   const { model, width, size, markerDate } = props;
   const colors = useColors();
   const { curveHeight, axisWidth } = SIZES[size];
-  const hasCurve = model.hours.length > 0;
+  const hasCurve = model.hours.length > 1 && model.hours.some(hour => hour.uv > 0);
   const baselineY = hasCurve ? INSET + curveHeight : 0;
   const trackY = baselineY + 16;
   const maxUv = Math.ceil(Math.max(UV_LEVEL_MINIMUMS.high, ...model.hours.map(hour => hour.uv)));
   const getX = (date: Date): number => getChartX(props, date);
   const getY = (uv: number): number => baselineY - (uv / maxUv) * curveHeight;
   const markerX = getX(markerDate);
-  const markerUv = interpolateUv(model.hours, markerDate);
+  const markerUv = hasCurve ? interpolateUv(model.hours, markerDate) : null;
 
   return (
     <Svg width={width} height={trackY + 30}>
