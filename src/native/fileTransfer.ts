@@ -1,6 +1,5 @@
 import {
   copyFile,
-  exists,
   mkdir,
   pickFile,
   readFile,
@@ -10,18 +9,16 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+import { v4 as createUuid } from 'uuid';
 import type { FileTransfer } from '../services/FileTransfer';
 
-/** Runs `task` with a path in an empty directory, which is removed afterwards. */
+/** Runs `task` with a path in a new directory, which is removed afterwards. */
 async function runWithTemporaryPath<T>(
   fileName: string,
   task: (path: string) => Promise<T>,
 ): Promise<T> {
-  const directory = `${TemporaryDirectoryPath}/transfer`;
-  // The directory remains when the app is terminated during a transfer.
-  if (await exists(directory)) {
-    await unlink(directory);
-  }
+  // Unique, because a second tap can start a transfer before the first one's sheet is shown.
+  const directory = `${TemporaryDirectoryPath}/${createUuid()}`;
   await mkdir(directory);
   try {
     return await task(`${directory}/${fileName}`);
