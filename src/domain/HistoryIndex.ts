@@ -23,7 +23,7 @@ export class HistoryIndex {
   private readonly recordsById = new Map<string, Application>();
   private readonly applicationsByDay = new Map<DayNumber, Application[]>();
   private readonly sortedApplicationsCache = new Map<DayNumber, readonly Application[]>();
-  private sortedDaysCache: readonly DayNumber[] | null = null;
+  private sortedDaysCache: DayNumber[] | null = null;
   private applicationCount = 0;
 
   /** Inserts `record`, or replaces the record that has its id. */
@@ -70,7 +70,7 @@ export class HistoryIndex {
     return sortedApplications;
   }
 
-  /** Returns the days that have an application, oldest first. */
+  /** Returns the days that have an application, oldest first. A later write may change the array. */
   getLoggedDays(): readonly DayNumber[] {
     this.sortedDaysCache ??= Array.from(this.applicationsByDay.keys()).sort(
       (first, second) => first - second,
@@ -95,7 +95,7 @@ export class HistoryIndex {
       this.sortedApplicationsCache.delete(day);
     } else {
       this.applicationsByDay.set(day, [application]);
-      this.sortedDaysCache = null;
+      this.addSortedDay(day);
     }
     this.applicationCount += 1;
   }
@@ -107,9 +107,27 @@ export class HistoryIndex {
       this.applicationsByDay.set(day, remaining);
     } else {
       this.applicationsByDay.delete(day);
-      this.sortedDaysCache = null;
+      this.removeSortedDay(day);
     }
     this.sortedApplicationsCache.delete(day);
     this.applicationCount -= 1;
+  }
+
+  /** The first log of a day appends that day. Any other new `day` is sorted in at the next read. */
+  private addSortedDay(day: DayNumber): void {
+    const lastDay = this.sortedDaysCache?.at(-1);
+    if (lastDay !== undefined && day > lastDay) {
+      this.sortedDaysCache?.push(day);
+    } else {
+      this.sortedDaysCache = null;
+    }
+  }
+
+  private removeSortedDay(day: DayNumber): void {
+    if (this.sortedDaysCache?.at(-1) === day) {
+      this.sortedDaysCache.pop();
+    } else {
+      this.sortedDaysCache = null;
+    }
   }
 }

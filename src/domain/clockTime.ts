@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { set } from 'date-fns/set';
 
 /** A time of day as zero-padded 24-hour "HH:MM", so that string order is time order. */
 export type ClockTime = string;
@@ -9,8 +8,9 @@ export type ClockTime = string;
  * moves forward by the length of the gap.
  */
 export function setClockTime(date: Date, clockTime: ClockTime): Date {
-  const [hours, minutes] = clockTime.split(':').map(Number);
-  return set(date, { hours, minutes, seconds: 0, milliseconds: 0 });
+  const result = new Date(date.getTime());
+  result.setHours(Number(clockTime.slice(0, 2)), Number(clockTime.slice(3)), 0, 0);
+  return result;
 }
 
 /** Returns the local time of day of `date`. */

@@ -15,9 +15,13 @@ export function getCurrentStreak(history: HistoryIndex, today: DayNumber): numbe
 export function getLongestStreak(history: HistoryIndex): number {
   let longestStreak = 0;
   let streak = 0;
-  history.getLoggedDays().forEach((day, index, days) => {
-    streak = days[index - 1] === day - 1 ? streak + 1 : 1;
-    longestStreak = Math.max(longestStreak, streak);
-  });
+  let previousDay = -Infinity;
+  for (const day of history.getLoggedDays()) {
+    streak = day === previousDay + 1 ? streak + 1 : 1;
+    previousDay = day;
+    if (streak > longestStreak) {
+      longestStreak = streak;
+    }
+  }
   return longestStreak;
 }

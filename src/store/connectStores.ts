@@ -87,7 +87,7 @@ export function connectStores(store: AppStore, services: Services): void {
     void refreshOutputs();
     refreshRemoteData();
   });
-  refreshRequests.addRequestListener(surfaces.refreshSurfaces);
+  refreshRequests.addRequestListener(refreshOutputs);
   reminderScheduler.setResponseHandler(response => {
     responses.handleResponse(response);
     return refreshOutputs();

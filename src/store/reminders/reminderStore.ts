@@ -25,6 +25,8 @@ export interface ReminderStore {
   getReminderState(now: Date): ReminderState;
   /** Brings the pending reminders in line with the plan. A failure is reported in the state. */
   refreshReminders(): Promise<void>;
+  /** Resolves when every refresh requested so far has ended. It starts no refresh. */
+  waitForRefresh(): Promise<void>;
   requestPermission(): Promise<void>;
   removeDeliveredReminders(): Promise<void>;
 }
@@ -75,13 +77,20 @@ export function createReminderStore(
     state.setState({ hasSchedulingFailed: true });
   }
 
-  const refreshReminders = createSerialRunner(() => applyPlan().catch(reportFailure));
+  const runRefresh = createSerialRunner(() => applyPlan().catch(reportFailure));
+  let latestRefresh = Promise.resolve();
+
+  function refreshReminders(): Promise<void> {
+    latestRefresh = runRefresh();
+    return latestRefresh;
+  }
 
   return {
     state,
     overrides,
     getReminderState,
     refreshReminders,
+    waitForRefresh: () => latestRefresh,
     requestPermission: () =>
       reminderScheduler.requestPermission().then(refreshReminders, reportFailure),
     removeDeliveredReminders: () =>

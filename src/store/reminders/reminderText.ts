@@ -1,8 +1,9 @@
+import memoize from 'lodash/memoize';
 import type { Application } from '../../domain/application';
 import { getDayNumber } from '../../domain/day';
 import type { PlannedReminder } from '../../domain/reminders/planReminders';
 import { getPeaksByDay } from '../../domain/uv/uvDay';
-import { getUvReading } from '../../domain/uv/uvLevel';
+import { getUvReading, type UvReading } from '../../domain/uv/uvLevel';
 import { getSourceMark, type UvHour, type UvSnapshot } from '../../domain/uv/uvSnapshot';
 import { i18n } from '../../i18n';
 import { formatTime } from '../../i18n/formatDates';
@@ -17,11 +18,19 @@ interface TextContext {
   cityName?: string;
 }
 
+/** Memoized, because every log plans the same week of daily reminders again. */
+const translateUvPeak = memoize(
+  (values: UvReading & { time: string; location: string; source: string }): string =>
+    i18n.t('reminders.daily.bodyWithUv', {
+      ...values,
+      level: i18n.t(`uv.levels.${values.level}`).toLowerCase(),
+    }),
+  values => JSON.stringify(values),
+);
+
 function formatUvPeak(peak: UvHour, snapshot: UvSnapshot, context: TextContext): string {
-  const { index, level } = getUvReading(peak.uv);
-  return i18n.t('reminders.daily.bodyWithUv', {
-    index,
-    level: i18n.t(`uv.levels.${level}`).toLowerCase(),
+  return translateUvPeak({
+    ...getUvReading(peak.uv),
     time: formatTime(new Date(peak.time), context.locale),
     location: context.cityName ?? i18n.t('reminders.daily.lastLocation'),
     source: getSourceMark(snapshot),

@@ -67,8 +67,9 @@ export function createSurfaceStore(
     const quickLogs = files.flatMap(parseOrQuarantine);
     applications.saveQuickLogs(quickLogs);
     const hasIntentLog = quickLogs.some(({ source }) => source !== 'watch');
+    // iOS may suspend the app after the acknowledgement, so the reminders must be scheduled first.
     await Promise.all([
-      reminders.refreshReminders(),
+      reminders.waitForRefresh(),
       publishState(hasIntentLog || lifecycle.isForeground()),
     ]);
     await removeFiles(files);
