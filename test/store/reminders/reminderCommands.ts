@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import fc from 'fast-check';
+import { getClockTime } from '../../../src/domain/clockTime';
 import {
   REMINDER_ACTIONS,
   type ReminderAction,
@@ -49,6 +50,16 @@ async function respondToNextReminder({ services }: StoreContext, action: Reminde
   }
 }
 
+/** Random settings rarely put `windowEnd` within a minute of a pending reminder. */
+function endWindowNearNextReminder({ store, services }: StoreContext, offsetMinutes: number) {
+  const [request] = services.reminderScheduler.listPending();
+  const windowEnd = request && getClockTime(addMinutes(request.fireAt, offsetMinutes));
+  // Every daylight saving transition in `TIME_ZONE_CASES` is outside this range.
+  if (windowEnd && windowEnd >= '04:00' && windowEnd <= '22:59') {
+    store.settings.update({ windowStart: '00:00', windowEnd });
+  }
+}
+
 const noArgument = fc.constant(null);
 const offsetMinutesArbitrary = fc.integer({ min: -300, max: 5 });
 const settingsArbitrary = fc.record(
@@ -87,6 +98,7 @@ export const BASIC_COMMANDS = [
     }
   }),
   defineCommand('updateSettings', settingsArbitrary, updateSettings),
+  defineCommand('endWindowNearNextReminder', fc.constantFrom(-1, 0, 1), endWindowNearNextReminder),
   defineCommand('moveClock', fc.integer({ min: -3600, max: 6 * 3600 }), ({ services }, seconds) =>
     services.clock.setNow(addSeconds(services.clock.getNow(), seconds)),
   ),
@@ -97,11 +109,13 @@ export const BASIC_COMMANDS = [
   }),
 ];
 
-export const SNOOZE_COMMAND = defineCommand(
-  'respondToNextReminder',
-  fc.constant('snooze'),
-  respondToNextReminder,
-);
+export const SNOOZE_COMMANDS = [
+  defineCommand('respondToNextReminder', fc.constant('snooze'), respondToNextReminder),
+  defineCommand('snoozeAndEndWindow', fc.constantFrom(-1, 0, 1), async (context, offsetMinutes) => {
+    await respondToNextReminder(context, 'snooze');
+    endWindowNearNextReminder(context, offsetMinutes);
+  }),
+];
 
 /** Repeats, the weekend time, "Done for today", the water timer and the test reminder. */
 export const OPTIONAL_FEATURE_COMMANDS = [

@@ -10,12 +10,12 @@ import {
   BASIC_COMMANDS,
   type Command,
   OPTIONAL_FEATURE_COMMANDS,
-  SNOOZE_COMMAND,
+  SNOOZE_COMMANDS,
   type StoreContext,
 } from './reminderCommands';
 
 const PARAMETERS = { seed: 20270615, numRuns: 15 };
-const ALL_COMMANDS = [...BASIC_COMMANDS, SNOOZE_COMMAND, ...OPTIONAL_FEATURE_COMMANDS];
+const ALL_COMMANDS = [...BASIC_COMMANDS, ...SNOOZE_COMMANDS, ...OPTIONAL_FEATURE_COMMANDS];
 
 function listReapplyAndSnoozeReminders({ services: { reminderScheduler } }: StoreContext) {
   return [...reminderScheduler.listPending('reapply'), ...reminderScheduler.listPending('snooze')];
@@ -104,7 +104,7 @@ describe.each(TIME_ZONE_CASES)('in $timeZone around $date', ({ timeZone, date })
   }
 
   it('keeps at most one reapply or snooze reminder, between now and windowEnd', async () => {
-    await assertAfterEachCommand([...BASIC_COMMANDS, SNOOZE_COMMAND], expectInvariants);
+    await assertAfterEachCommand([...BASIC_COMMANDS, ...SNOOZE_COMMANDS], expectInvariants);
   });
 
   it('keeps those invariants with the optional reminder features in use', async () => {
