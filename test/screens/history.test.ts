@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import range from 'lodash/range';
+import { createFakeServices } from '../fakes/createFakeServices';
 import {
   getApplicationRowLabels,
   launchApp,
@@ -74,19 +75,37 @@ describe('list', () => {
 });
 
 describe('calendar', () => {
-  const openCalendar = () => openHistory({ applications: buildJuneApplications(10, 14) });
+  async function openCalendar(firstWeekday = 1) {
+    const services = createFakeServices();
+    services.localeProvider.locale.firstWeekday = firstWeekday;
+    await openHistory({ services, applications: buildJuneApplications(10, 14) });
+  }
+
+  /** Returns the buttons in the nearest ancestor of `element` that has several. */
+  function getDaysInRow(element) {
+    const days = within(element).getAllByRole('button');
+    return days.length > 1 ? days : getDaysInRow(element.parent);
+  }
 
   it.each([
     [1, 'MTWTFSS'],
     [0, 'SMTWTFS'],
-  ])('starts its weeks on weekday %i', async (firstWeekday, expectedInitials) => {
-    const { lifecycle, localeProvider } = await openCalendar();
-    localeProvider.locale.firstWeekday = firstWeekday;
-
-    await simulateEvent(() => lifecycle.enterForeground());
+  ])('with firstWeekday %i labels its columns %s', async (firstWeekday, expectedInitials) => {
+    await openCalendar(firstWeekday);
 
     const initials = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true });
     expect(initials.map(text => text.props.children).join('')).toBe(expectedInitials);
+  });
+
+  it.each([
+    [1, 'Monday 7 June, Nothing logged'],
+    [0, 'Sunday 6 June, Nothing logged'],
+  ])('with firstWeekday %i starts the row of 10 June at "%s"', async (firstWeekday, label) => {
+    await openCalendar(firstWeekday);
+
+    const [firstDay] = getDaysInRow(getButton('Thursday 10 June, 1 application'));
+
+    expect(firstDay).toHaveAccessibleName(label);
   });
 
   it('shows the previous month', async () => {
