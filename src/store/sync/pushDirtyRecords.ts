@@ -2,10 +2,11 @@ import { hasErrorCode, SyncError, type SyncRecord } from '../../services/SyncSto
 import type { SyncContext } from './syncContext';
 import {
   applyServerRecords,
-  clearDirtyMark,
   encodeSyncRecord,
   findLocalRecord,
+  updateDirtyMark,
 } from './syncRecords';
+import { verifyAccount } from './verifyAccount';
 
 const MAX_BATCH_SIZE = 400;
 const MAX_CONFLICT_RETRIES = 3;
@@ -27,7 +28,7 @@ async function sendBatch(context: SyncContext, items: PushItem[]): Promise<Batch
   );
 
   const failedIds = new Set(failures.map(({ id }) => id));
-  versions.filter(({ id }) => !failedIds.has(id)).forEach(saved => clearDirtyMark(records, saved));
+  versions.filter(({ id }) => !failedIds.has(id)).forEach(saved => updateDirtyMark(records, saved));
   const serverRecords = failures.flatMap(({ serverRecord }) => serverRecord ?? []);
   applyServerRecords(context, serverRecords);
   return {
@@ -36,8 +37,14 @@ async function sendBatch(context: SyncContext, items: PushItem[]): Promise<Batch
   };
 }
 
-/** Pushes `ids` and returns the errors of the records that remain dirty. */
+/** Returns whether `error` of one record rules out further requests in this run. */
+function isBlockingError({ code, retryAfterSeconds = 0 }: SyncError): boolean {
+  return retryAfterSeconds > 0 || code === 'quotaExceeded';
+}
+
+/** Pushes `ids` and returns the errors of the records that remain dirty. Throws a blocking error. */
 async function pushBatch(context: SyncContext, ids: string[]): Promise<SyncError[]> {
+  await verifyAccount(context);
   // No system fields are stored, so the first push of an edited record always conflicts.
   let items: PushItem[] = ids.map(id => ({ id }));
   const errors: SyncError[] = [];
@@ -46,6 +53,10 @@ async function pushBatch(context: SyncContext, ids: string[]): Promise<SyncError
       return [...errors, new SyncError('conflict', `${items.length} records still conflict`)];
     }
     const result = await sendBatch(context, items);
+    const blockingError = result.errors.find(isBlockingError);
+    if (blockingError) {
+      throw blockingError;
+    }
     errors.push(...result.errors);
     items = result.conflicts;
   }
@@ -69,12 +80,6 @@ export async function pushDirtyRecords(context: SyncContext): Promise<void> {
     const batchIds = ids.slice(startIndex, startIndex + batchSize);
     try {
       const errors = await pushBatch(context, batchIds);
-      const blockingError = errors.find(
-        error => error.retryAfterSeconds || error.code === 'quotaExceeded',
-      );
-      if (blockingError) {
-        throw blockingError;
-      }
       firstError ??= errors[0];
       startIndex += batchIds.length;
     } catch (error) {

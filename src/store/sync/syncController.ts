@@ -64,25 +64,41 @@ export function createSyncController(services: Services, core: CoreStores): Sync
     generation += 1;
     failureCount = 0;
     cancelRetry();
+    state.setState({ isSyncing: false, pauseReason: null });
     metadata.reset();
     records.dirtyRecordIds.clear();
-    state.setState({ isSyncing: false, pauseReason: null });
   }
 
-  function handleFailure(error: unknown): void {
-    const { code, retryAfterSeconds } =
-      error instanceof SyncError ? error : new SyncError('unknown', String(error));
-    if (code === 'accountChanged' || code === 'zoneDeleted') {
+  function pauseSync(pauseReason: SyncErrorCode, retryAfterSeconds?: number): void {
+    scheduleRetry(retryAfterSeconds);
+    state.setState({ isSyncing: false, pauseReason });
+  }
+
+  function stopSync(stopReason: SyncMetadata['stopReason']): void {
+    try {
       disableSync();
-      metadata.update({ stopReason: code });
-    } else {
-      scheduleRetry(retryAfterSeconds);
-      state.setState({ isSyncing: false, pauseReason: code });
+      metadata.update({ stopReason });
+    } catch {
+      // Storage rejected a write. While sync is still on, the retry detects the same condition.
+      if (preferences.state.getState().syncEnabled) {
+        pauseSync('unknown');
+      }
     }
   }
 
-  const syncNow = createSerialRunner(async () => {
-    if (!preferences.state.getState().syncEnabled) {
+  function handleFailure(error: unknown): void {
+    if (!(error instanceof SyncError)) {
+      pauseSync('unknown');
+    } else if (error.code === 'accountChanged' || error.code === 'zoneDeleted') {
+      stopSync(error.code);
+    } else {
+      pauseSync(error.code, error.retryAfterSeconds);
+    }
+  }
+
+  const requestSync = createSerialRunner(async () => {
+    // The delay is checked when the run starts, because the preceding run may have received it.
+    if (!preferences.state.getState().syncEnabled || retry?.isServerDelay) {
       return;
     }
     const generationAtStart = generation;
@@ -102,17 +118,22 @@ export function createSyncController(services: Services, core: CoreStores): Sync
     }
   });
 
+  function syncNow(): Promise<void> {
+    cancelRetry();
+    return requestSync();
+  }
+
   return {
     state,
     metadataState: metadata.state,
     disableSync,
     syncNow,
+    requestSync,
     enableSync() {
       metadata.reset();
       markAllRecordsDirty(records);
       preferences.update({ syncEnabled: true });
       void syncNow();
     },
-    requestSync: () => (retry?.isServerDelay ? Promise.resolve() : syncNow()),
   };
 }

@@ -24,11 +24,13 @@ export function markAllRecordsDirty(records: RecordStore): void {
   [...products, ...applications].forEach(({ id }) => records.dirtyRecordIds.add(id));
 }
 
-/** Clears the dirty mark of `serverVersion`, unless the local record differs from it. */
-export function clearDirtyMark(records: RecordStore, serverVersion: VersionedRecord): void {
+/** Makes a record dirty exactly when its local version differs from `serverVersion`. */
+export function updateDirtyMark(records: RecordStore, serverVersion: VersionedRecord): void {
   const local = findLocalRecord(records, serverVersion.id);
-  if (local && (local === serverVersion || compareVersions(local, serverVersion) === 0)) {
-    records.dirtyRecordIds.delete(local.id);
+  if (local && local !== serverVersion && compareVersions(local, serverVersion) !== 0) {
+    records.dirtyRecordIds.add(serverVersion.id);
+  } else {
+    records.dirtyRecordIds.delete(serverVersion.id);
   }
 }
 
@@ -51,5 +53,5 @@ export function applyServerRecords(
     }
   }
   records.saveNewerRecords({ applications, products }, 'sync');
-  [...products, ...applications].forEach(record => clearDirtyMark(records, record));
+  [...products, ...applications].forEach(record => updateDirtyMark(records, record));
 }
