@@ -1,7 +1,13 @@
 import type { VersionedRecord } from './record';
 
+const TIMESTAMP_FIELDS = new Set(['appliedAt', 'createdAt', 'updatedAt']);
+
+/** The result depends neither on the order of the keys nor on the UTC offset of a timestamp. */
 function serializeCanonically(record: VersionedRecord): string {
-  return JSON.stringify(record, Object.keys(record).sort());
+  const fields = Object.entries(record)
+    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
+    .map(([key, value]) => [key, TIMESTAMP_FIELDS.has(key) ? Date.parse(value) : value]);
+  return JSON.stringify(fields);
 }
 
 function compareContents(first: VersionedRecord, second: VersionedRecord): number {
@@ -14,7 +20,7 @@ function compareContents(first: VersionedRecord, second: VersionedRecord): numbe
 }
 
 /**
- * Orders two versions of a record: positive when `first` wins, and 0 only when they are identical.
+ * Orders two versions of a record: positive when `first` wins, and 0 only when they are equivalent.
  * The later `updatedAt` wins, then a tombstone, then the greater content, so every device agrees.
  */
 export function compareVersions(first: VersionedRecord, second: VersionedRecord): number {

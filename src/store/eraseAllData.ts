@@ -9,13 +9,15 @@ export async function eraseAllData(store: AppStore, { storage }: Services): Prom
   await store.surfaces.refreshSurfaces();
 
   storage.clearAll();
+  // The saved cities go before `locationMode` changes, which would fetch the selected one's weather.
+  store.weather.reset();
   store.preferences.reset();
   store.sync.disableSync();
   store.settings.reset();
   store.reminders.overrides.reset();
-  store.weather.reset();
   store.records.reset();
   store.quarantine.dismissReport();
+  store.responses.dismissFailure();
   initializeSchemaVersion(storage);
 
   await Promise.all([store.reminders.removeDeliveredReminders(), store.surfaces.refreshSurfaces()]);

@@ -5,8 +5,11 @@ import { applicationSchema, productSchema } from '../recordSchemas';
 import { type Backup, BACKUP_VERSION, InvalidBackupError, REPLACEMENT_CHARACTER } from './backup';
 import { settingsSchema } from './settingsSchema';
 
-/** The fields that identify a backup of any version. */
-const headerSchema = z.object({ version: z.int().positive(), exportedAt: z.string() });
+/** The fields that identify a backup of any version, also one whose numbers were turned into text. */
+const headerSchema = z.object({
+  version: z.coerce.number().int().positive(),
+  exportedAt: z.string(),
+});
 
 const envelopeSchema = z.object({
   version: z.literal(BACKUP_VERSION),
