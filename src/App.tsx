@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -28,7 +28,6 @@ export function App({ store, services }: AppDependencies): ReactNode {
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
               <ErrorBoundary FallbackComponent={ErrorScreen}>
                 <RootNavigator />
               </ErrorBoundary>

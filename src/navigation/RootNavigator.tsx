@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { hideToast } from '../components/toast/showToast';
 import { useDevice, usePreference } from '../hooks/useStoreState';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicenseScreen } from '../screens/about/LicenseScreen';
@@ -47,7 +48,11 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        // With a screen reader a toast has no timeout, and must not outlive the entry that it can undo.
+        screenListeners={{ focus: hideToast }}
+      >
         {isOnboarded ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />

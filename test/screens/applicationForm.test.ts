@@ -167,7 +167,7 @@ describe('validation', () => {
     expect(store.records.history.getApplicationCount()).toBe(0);
   });
 
-  it.failing('announces the error again when it blocks Save', async () => {
+  it('announces the error again when it blocks Save', async () => {
     const { announcements } = (await openAddForm()).services.accessibility;
     await setAppliedAt('2027-06-16T13:00');
     announcements.length = 0;

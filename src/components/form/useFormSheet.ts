@@ -11,7 +11,7 @@ interface FormSheet {
 }
 
 /** The saving and closing behavior of a form. Leaving it while `isDirty` asks first. */
-export function useFormSheet(isDirty: boolean): FormSheet {
+export function useFormSheet({ isDirty }: { isDirty: boolean }): FormSheet {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dialogs } = useServices();

@@ -12,6 +12,10 @@ export function showToast(content: ToastContent): void {
   Toast.show({ props: content });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showErrorToast(message: string): void {
   showToast({ icon: 'triangle-exclamation', message });
 }

@@ -27,7 +27,7 @@ export function ApplicationFormScreen({ route }: RootScreenProps<'ApplicationFor
   const { applicationId, day } = route.params;
   const { t } = useTranslation();
   const { applications, records, settings } = useAppStore();
-  const { clock, systemUi } = useServices();
+  const { accessibility, clock, systemUi } = useServices();
   const { quickLogDefaults } = useSettings();
   const scrollRef = useRef<ScrollView>(null);
   const [application] = useState(
@@ -40,7 +40,7 @@ export function ApplicationFormScreen({ route }: RootScreenProps<'ApplicationFor
       ? getEditValues(application)
       : getAddValues(day, quickLogDefaults, clock.getNow()),
   });
-  const sheet = useFormSheet(formState.isDirty);
+  const sheet = useFormSheet(formState);
 
   function saveValues({
     appliedAt,
@@ -62,7 +62,9 @@ export function ApplicationFormScreen({ route }: RootScreenProps<'ApplicationFor
   }
 
   function revealTimeError(errors: FieldErrors<ApplicationFormValues>): void {
-    if (errors.appliedAt) {
+    const message = formatFieldError(errors.appliedAt);
+    if (message) {
+      accessibility.announceMessage(message);
       scrollRef.current?.scrollTo({ y: 0, animated: false });
     }
   }

@@ -6,13 +6,12 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
-import { showErrorToast } from '../../components/toast/showToast';
-import { useAppStore } from '../../hooks/useAppContext';
+import { useExportHandlers } from '../../components/useExportHandlers';
 
 /** Replaces the navigator after a render error. The store lives outside React and is unaffected. */
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
-  const { exporter } = useAppStore();
+  const exporter = useExportHandlers();
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>
@@ -27,9 +26,7 @@ export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
             <Button
               variant="secondary"
               label={t('data.export.backup')}
-              onPress={() =>
-                exporter.exportBackup().catch(() => showErrorToast(t('data.export.failed')))
-              }
+              onPress={exporter.exportBackup}
             />
           </EmptyState>
         </Card>

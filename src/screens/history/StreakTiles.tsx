@@ -22,7 +22,7 @@ function StreakTile({ label, dayCount, icon }: StreakTileProps): ReactNode {
   const value = t('common.dayCount', { count: dayCount });
   return (
     <Card style={!isLargeText && styles.tile}>
-      <View accessible role="summary" aria-label={`${label}, ${value}`} style={styles.content}>
+      <View accessible aria-label={`${label}, ${value}`} style={styles.content}>
         <View style={styles.valueRow}>
           <Typography variant="heading">{value}</Typography>
           {icon}

@@ -44,7 +44,7 @@ export function ProductFormScreen({ route }: RootScreenProps<'ProductForm'>): Re
   const spfField = useController({ control, name: 'spf' }).field;
   const formField = useController({ control, name: 'form' }).field;
   const waterField = useController({ control, name: 'waterResistantMinutes' }).field;
-  const sheet = useFormSheet(formState.isDirty);
+  const sheet = useFormSheet(formState);
 
   return (
     <SheetScreen

@@ -4,22 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { LinkRow } from '../../components/LinkRow';
 import { SyncControls } from '../../components/SyncControls';
-import { showErrorToast } from '../../components/toast/showToast';
+import { useExportHandlers } from '../../components/useExportHandlers';
 import { getDayNumber } from '../../domain/day';
-import { useAppStore } from '../../hooks/useAppContext';
 import { useDevice, usePreference } from '../../hooks/useStoreState';
 import { formatDate } from '../../i18n/formatDates';
 
 export function DataCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { exporter } = useAppStore();
+  const exporter = useExportHandlers();
   const isSyncEnabled = usePreference('syncEnabled');
   const lastExportAt = usePreference('lastExportAt');
   const today = useDevice('today');
   const locale = useDevice('locale');
   const date = lastExportAt && formatDate(getDayNumber(new Date(lastExportAt)), today, locale);
-  const showExportError = (): void => showErrorToast(t('data.export.failed'));
 
   return (
     <Card title={t('data.title')} accessory={t(isSyncEnabled ? 'data.inCloud' : 'data.onDevice')}>
@@ -28,7 +26,7 @@ export function DataCard(): ReactNode {
         icon="arrow-up-from-bracket"
         title={t('data.export.backup')}
         subtitle={date ? t('data.export.last', { date }) : t('data.export.never')}
-        onPress={() => exporter.exportBackup().catch(showExportError)}
+        onPress={exporter.exportBackup}
       />
       <LinkRow
         icon="file-import"
@@ -39,7 +37,7 @@ export function DataCard(): ReactNode {
         icon="table"
         title={t('data.export.csv')}
         subtitle={t('data.export.csvDetail')}
-        onPress={() => exporter.exportCsv().catch(showExportError)}
+        onPress={exporter.exportCsv}
       />
     </Card>
   );

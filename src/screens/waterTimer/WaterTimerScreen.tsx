@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card, CardText } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
+import { useFormSheet } from '../../components/form/useFormSheet';
 import { SheetScreen } from '../../components/layout/SheetScreen';
 import { Note } from '../../components/Note';
 import { PermissionBanner } from '../../components/PermissionBanner';
-import { runWrite } from '../../components/toast/showToast';
 import { ToggleButton } from '../../components/ToggleButton';
 import {
   getDefaultWaterTimerMinutes,
@@ -14,22 +14,15 @@ import {
 } from '../../domain/reminders/waterTimer';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useRecords } from '../../hooks/useStoreState';
-import type { RootScreenProps } from '../../navigation/routes';
 
-export function WaterTimerScreen({ navigation }: RootScreenProps<'WaterTimer'>): ReactNode {
+export function WaterTimerScreen(): ReactNode {
   const { t } = useTranslation();
   const { overrides } = useAppStore();
   const productsById = useRecords('productsById');
   const productId = useRecords('todayApplications')[0]?.productId;
   const product = productId ? productsById.get(productId) : undefined;
   const [selectedMinutes, setSelectedMinutes] = useState(getDefaultWaterTimerMinutes(product));
-
-  function saveAndClose(write: () => void): void {
-    runWrite(() => {
-      write();
-      navigation.goBack();
-    });
-  }
+  const { saveAndClose } = useFormSheet({ isDirty: false });
 
   return (
     <SheetScreen title={t('waterTimer.title')}>
