@@ -72,9 +72,7 @@ export class HistoryIndex {
 
   /** Returns the days that have an application, oldest first. A later write may change the array. */
   getLoggedDays(): readonly DayNumber[] {
-    this.sortedDaysCache ??= Array.from(this.applicationsByDay.keys()).sort(
-      (first, second) => first - second,
-    );
+    this.sortedDaysCache ??= this.sortLoggedDays();
     return this.sortedDaysCache;
   }
 
@@ -111,6 +109,20 @@ export class HistoryIndex {
     }
     this.sortedApplicationsCache.delete(day);
     this.applicationCount -= 1;
+  }
+
+  /** Sorts only the first day of each streak, because the other days follow from it. */
+  private sortLoggedDays(): DayNumber[] {
+    const streakStartDays = [...this.applicationsByDay.keys()]
+      .filter(day => !this.isDayLogged(day - 1))
+      .sort((first, second) => first - second);
+    const days: DayNumber[] = [];
+    for (const startDay of streakStartDays) {
+      for (let day = startDay; this.isDayLogged(day); day += 1) {
+        days.push(day);
+      }
+    }
+    return days;
   }
 
   /** The first log of a day appends that day. Any other new `day` is sorted in at the next read. */
