@@ -3,6 +3,7 @@ import { defineConfig, type Plugin } from 'vite';
 
 /** `.web.*` selects the browser builds inside rendering libraries. Daycoat has no such files. */
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const moduleTypes = { '.js': 'jsx' } as const;
 const define = { __DEV__: 'true', global: 'globalThis' };
 
 const WORKLET_SOURCE_PATTERN =
@@ -30,6 +31,7 @@ const workletsPlugin: Plugin = {
 export default defineConfig({
   root: import.meta.dirname,
   server: { host: '127.0.0.1' },
+  build: { outDir: '../build/preview', emptyOutDir: true, rolldownOptions: { moduleTypes } },
   define,
   plugins: [workletsPlugin],
   oxc: { jsx: { runtime: 'automatic' } },
@@ -37,7 +39,7 @@ export default defineConfig({
   optimizeDeps: {
     rolldownOptions: {
       resolve: { extensions },
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes,
       transform: { define },
       plugins: [workletsPlugin],
     },
