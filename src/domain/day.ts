@@ -18,3 +18,8 @@ export function getDayStart(day: DayNumber): Date {
 export function getWeekday(day: DayNumber): number {
   return new Date(day * millisecondsInDay).getUTCDay();
 }
+
+/** Returns `day` as "YYYY-MM-DD". */
+export function formatIsoDate(day: DayNumber): string {
+  return new Date(day * millisecondsInDay).toISOString().slice(0, 10);
+}

@@ -42,10 +42,12 @@ export function auditTextOverflow() {
     if (!element.checkVisibility() || element.closest('select, textarea')) {
       continue;
     }
+    // A URL or a scoped package name may be longer than a line.
+    const prose = node.textContent!.replace(/\S+\/\S+/g, path => ' '.repeat(path.length));
     const boundary = findBoundary(element);
     const limits = boundary.getBoundingClientRect();
     const isScrollable = getComputedStyle(boundary).overflowY === 'auto';
-    for (const { 0: word, index } of node.textContent!.matchAll(/[^\s/-]+/g)) {
+    for (const { 0: word, index } of prose.matchAll(/[^\s-]+/g)) {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);

@@ -17,8 +17,12 @@ export default defineConfig({
     timezoneId: 'Europe/London',
   },
   webServer: {
-// A build loads several times faster than the dev server's separate modules.
-command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`, cwd: '../..', port: PORT, timeout: 300_000 },
+    // A build loads several times faster than the dev server's separate modules.
+    command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`,
+    cwd: '../..',
+    port: PORT,
+    timeout: 300_000,
+  },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },

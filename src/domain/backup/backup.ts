@@ -1,3 +1,4 @@
+import { processInChunks } from '../processInChunks';
 import type { RecordSet } from '../recordSet';
 import type { Settings } from '../settings';
 
@@ -27,13 +28,27 @@ export class InvalidBackupError extends Error {
   }
 }
 
-export function serializeBackup(records: RecordSet, settings: Settings, now: Date): string {
-  const backup: Backup = {
-    version: BACKUP_VERSION,
-    exportedAt: now.toISOString(),
-    applications: records.applications,
-    products: records.products,
-    settings,
-  };
-  return JSON.stringify(backup).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
+function serializeValue(value: unknown): string {
+  return JSON.stringify(value).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
+}
+
+/** Serializes in chunks, because one call for a long history would block the screen. */
+async function serializeArray(items: readonly unknown[]): Promise<string> {
+  const parts: string[] = [];
+  await processInChunks(items, chunk => parts.push(serializeValue(chunk).slice(1, -1)));
+  return `[${parts.join(',')}]`;
+}
+
+export async function serializeBackup(
+  records: RecordSet,
+  settings: Settings,
+  now: Date,
+): Promise<string> {
+  return `{
+  "version": ${BACKUP_VERSION},
+  "exportedAt": ${serializeValue(now)},
+  "applications": ${await serializeArray(records.applications)},
+  "products": ${await serializeArray(records.products)},
+  "settings": ${serializeValue(settings)}
+}`;
 }

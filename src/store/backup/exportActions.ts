@@ -1,6 +1,6 @@
-import { formatISO } from 'date-fns/formatISO';
 import { serializeBackup } from '../../domain/backup/backup';
 import { serializeCsv } from '../../domain/backup/csv';
+import { formatIsoDate, getDayNumber } from '../../domain/day';
 import type { Services } from '../../services/Services';
 import type { CoreStores } from '../coreStores';
 
@@ -18,9 +18,9 @@ export function createExportActions(
     async exportBackup() {
       const now = device.refreshClock();
       const result = await fileTransfer.shareFile({
-        fileName: `daycoat-backup-${formatISO(now, { representation: 'date' })}.json`,
+        fileName: `daycoat-backup-${formatIsoDate(getDayNumber(now))}.json`,
         mimeType: 'application/json',
-        contents: serializeBackup(records.getAllRecords(), settings.state.getState(), now),
+        contents: await serializeBackup(records.getAllRecords(), settings.state.getState(), now),
       });
       if (result === 'shared') {
         preferences.update({ lastExportAt: now.toISOString() });
@@ -29,9 +29,9 @@ export function createExportActions(
     async exportCsv() {
       const now = device.refreshClock();
       await fileTransfer.shareFile({
-        fileName: `daycoat-history-${formatISO(now, { representation: 'date' })}.csv`,
+        fileName: `daycoat-history-${formatIsoDate(getDayNumber(now))}.csv`,
         mimeType: 'text/csv',
-        contents: serializeCsv(records.history, records.state.getState().productsById),
+        contents: await serializeCsv(records.history, records.state.getState().productsById),
       });
     },
   };

@@ -14,7 +14,7 @@ async function reviewSampleBackup(app: PreviewPage) {
   const exportedAt = new Date('2027-06-02T12:00Z');
   await openImport(app);
   await app.chooseFile(
-    serializeBackup(buildSampleRecords(exportedAt), DEFAULT_SETTINGS, exportedAt),
+    await serializeBackup(buildSampleRecords(exportedAt), DEFAULT_SETTINGS, exportedAt),
   );
   await app.expectText('What will change');
 }
