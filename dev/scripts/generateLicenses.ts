@@ -39,7 +39,7 @@ const assetNotices: LicenseNotice[] = [
   {
     name: 'GeoNames',
     license: 'CC BY 4.0',
-    text: 'City data from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence (creativecommons.org/licenses/by/4.0). Daycoat keeps the places with 15,000 people or more, and rounds their coordinates.',
+    text: 'City data from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence (https://creativecommons.org/licenses/by/4.0). Daycoat keeps the places with 15,000 people or more, and rounds their coordinates.',
   },
   {
     name: 'Font Awesome Free 6',

@@ -70,6 +70,11 @@ export class HistoryIndex {
     return sortedApplications;
   }
 
+  /** Returns the latest application of `today` or, when it has none, of the day before. */
+  getRecentApplication(today: DayNumber): Application | undefined {
+    return this.getApplications(today)[0] ?? this.getApplications(today - 1)[0];
+  }
+
   /** Returns the days that have an application, oldest first. A later write may change the array. */
   getLoggedDays(): readonly DayNumber[] {
     this.sortedDaysCache ??= this.sortLoggedDays();

@@ -1,4 +1,3 @@
-import { getClearedOverrides } from '../domain/reminders/overrides';
 import { getWindowExpiry } from '../domain/reminders/reapplyTimes';
 import type { Services } from '../services/Services';
 import type { AppStore } from './appStore';
@@ -13,6 +12,13 @@ export function connectStores(store: AppStore, services: Services): void {
   /** Updates everything outside the app that is derived from the state. */
   async function refreshOutputs(): Promise<void> {
     await Promise.all([reminders.refreshReminders(), surfaces.refreshSurfaces()]);
+  }
+
+  /** The time and the system settings may have changed while the app was suspended. */
+  function refreshAfterResume(): Promise<void> {
+    device.refreshClock();
+    device.refreshLocale();
+    return refreshOutputs();
   }
 
   /** A background launch must not use the location or fetch the weather. */
@@ -35,9 +41,6 @@ export function connectStores(store: AppStore, services: Services): void {
     if (current.todayApplications.length > previous.todayApplications.length) {
       void reminders.removeDeliveredReminders();
     }
-    reminders.overrides.update(
-      getClearedOverrides(previous.todayApplications[0], current.todayApplications[0]),
-    );
     products.clearDeletedDefaultProduct();
   }
 
@@ -82,15 +85,13 @@ export function connectStores(store: AppStore, services: Services): void {
     refreshWeatherInForeground(false);
   });
   lifecycle.addForegroundListener(() => {
-    device.refreshClock();
-    device.refreshLocale();
-    void refreshOutputs();
+    void refreshAfterResume();
     refreshRemoteData();
   });
-  refreshRequests.addRequestListener(refreshOutputs);
+  refreshRequests.addRequestListener(refreshAfterResume);
   reminderScheduler.setResponseHandler(response => {
     responses.handleResponse(response);
-    return refreshOutputs();
+    return refreshAfterResume();
   });
 
   void refreshOutputs();

@@ -101,7 +101,7 @@ describe('second quick log', () => {
     expect(screen.getByText('Logged at 10:01')).toBeOnTheScreen();
   });
 
-  it.failing('shows "Logged again?" when midnight is between the two taps', async () => {
+  it('shows "Logged again?" when midnight is between the two taps', async () => {
     await logTwice('2027-06-15T23:59:58', '2027-06-16T00:00:01');
 
     expect(screen.getByText('Logged again?')).toBeOnTheScreen();

@@ -86,7 +86,9 @@ describe('a version 1 store', () => {
     expect(store.reminders.overrides.state.getState()).toEqual({
       snooze,
       reapplySuppressedDay: null,
+      suppressionOrigin: null,
       waterResistanceExpiresAt: null,
+      waterTimerOrigin: null,
       testReminderAt: null,
     });
   });

@@ -19,6 +19,7 @@ export function createSnooze(
     kind: reminder.kind,
     fireAt: snoozeTime.toISOString(),
     applicationId: state.latestApplication?.id ?? null,
+    appliedAt: state.latestApplication?.appliedAt ?? null,
   };
 }
 
@@ -34,6 +35,7 @@ export function getActiveSnooze(state: ReminderState, now: Date): Snooze | null 
     fireAt > now &&
     fireAt <= setClockTime(now, state.settings.windowEnd) &&
     snooze.applicationId === (state.latestApplication?.id ?? null) &&
+    snooze.appliedAt === (state.latestApplication?.appliedAt ?? null) &&
     getReapplyStatus(state, now).kind === requiredStatus;
   return isActive ? snooze : null;
 }

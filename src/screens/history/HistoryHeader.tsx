@@ -46,6 +46,7 @@ export function HistoryHeader(): ReactNode {
         accessory={!isLargeText && insightsLink}
       />
       <StreakTiles />
+      {isLargeText && insightsLink}
       {count === 0 ? (
         <Card>
           <EmptyState
@@ -64,7 +65,7 @@ export function HistoryHeader(): ReactNode {
         </Card>
       ) : (
         <>
-          {isLargeText ? insightsLink : <MonthCalendar />}
+          {!isLargeText && <MonthCalendar />}
           {addButton}
         </>
       )}

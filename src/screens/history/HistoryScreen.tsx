@@ -32,7 +32,8 @@ export function HistoryScreen(): ReactNode {
 
   function loadNextPage(): void {
     if (dayCount < history.getLoggedDays().length) {
-      setDayCount(dayCount + HISTORY_PAGE_DAY_COUNT);
+      // Each page rebuilds the items, so doubling keeps a scroll through all of them linear.
+      setDayCount(dayCount * 2);
     }
   }
 

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import sum from 'lodash/sum';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,10 +34,11 @@ export function WeekdayCard({ countsByWeekday }: { countsByWeekday: number[] }):
 export function TimeOfDayCard({ countsByHour }: { countsByHour: number[] }): ReactNode {
   const { t } = useTranslation();
   const locale = useDevice('locale');
+  const midnight = getClockTimeDate('00:00');
   const columns = START_HOURS.map((startHour, index) => {
     const endHour = START_HOURS[index + 1] ?? 24;
-    const start = formatHour(getClockTimeDate(`${startHour}:00`), locale);
-    const end = formatHour(getClockTimeDate(`${endHour}:00`), locale);
+    const start = formatHour(addHours(midnight, startHour), locale);
+    const end = formatHour(addHours(midnight, endHour), locale);
     return {
       label: t('common.timeRange', { start, end }),
       axisLabel: index === 0 ? t('insights.early') : start,

@@ -28,6 +28,16 @@ export function createQuarantineStore(storage: KeyValueStorage): QuarantineStore
     state.setState({ unreportedCount });
   }
 
+  function moveToQuarantine(key: string, value: string): void {
+    try {
+      quarantineValue(key, value);
+      storage.remove(key);
+    } catch {
+      // A full disk must not prevent the launch. The value stays under `key` until the next one.
+      state.setState(({ unreportedCount }) => ({ unreportedCount: unreportedCount + 1 }));
+    }
+  }
+
   return {
     state,
     quarantineValue,
@@ -39,8 +49,7 @@ export function createQuarantineStore(storage: KeyValueStorage): QuarantineStore
       try {
         return parse(value);
       } catch {
-        quarantineValue(key, value);
-        storage.remove(key);
+        moveToQuarantine(key, value);
         return undefined;
       }
     },

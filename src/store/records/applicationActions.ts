@@ -6,6 +6,7 @@ import {
   createApplication,
   isRepeatedLog,
 } from '../../domain/application';
+import { getDayNumber } from '../../domain/day';
 import { reviseRecord } from '../../domain/record';
 import type { Services } from '../../services/Services';
 import type { CoreStores } from '../coreStores';
@@ -56,13 +57,13 @@ export function createApplicationActions(
   return {
     logNow() {
       const now = device.refreshClock();
-      const { todayApplications } = records.state.getState();
+      const previous = records.history.getRecentApplication(getDayNumber(now));
       const quickLog: QuickLog = { id: services.createId(), appliedAt: now, source: 'app' };
       const application = createQuickApplication(quickLog, now);
       records.saveRecords({ applications: [application] });
       return {
         application,
-        isRepeat: todayApplications.some(previous => isRepeatedLog(previous, now)),
+        isRepeat: previous !== undefined && isRepeatedLog(previous, now),
       };
     },
     saveQuickLogs(quickLogs) {

@@ -76,23 +76,26 @@ export function createRecordStore(
 
   function saveRecords(records: Partial<RecordSet>, origin: RecordOrigin = 'local'): void {
     const { applications = [], products = [] } = records;
-    if (applications.length + products.length === 0) {
-      return;
-    }
     // `history` must be grouped in the current time zone before it is changed.
     device.refreshClock();
     productsById = products.length > 0 ? new Map(productsById) : productsById;
+    let savedCount = 0;
     try {
       for (const product of products) {
         writeRecord(KEY_PREFIXES.product, product, origin);
         productsById.set(product.id, product);
+        savedCount += 1;
       }
       for (const application of applications) {
         writeRecord(KEY_PREFIXES.application, application, origin);
         history.putRecord(application);
+        savedCount += 1;
       }
     } finally {
-      publishChange(origin);
+      // Publishing a save that failed at once would start the queue drain that attempted it again.
+      if (savedCount > 0) {
+        publishChange(origin);
+      }
     }
   }
 

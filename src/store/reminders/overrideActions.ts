@@ -2,7 +2,12 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import { floorToMinute } from '../../domain/clockTime';
 import { getDayNumber } from '../../domain/day';
-import { isSnoozedReminderEnabled, type Snooze } from '../../domain/reminders/overrides';
+import {
+  createOverrideOrigin,
+  isSnoozedReminderEnabled,
+  type OverrideOrigin,
+  type Snooze,
+} from '../../domain/reminders/overrides';
 import { createSnooze } from '../../domain/reminders/snooze';
 import type { WaterTimerMinutes } from '../../domain/reminders/waterTimer';
 import type { CoreStores } from '../coreStores';
@@ -24,11 +29,19 @@ export interface OverrideActions {
 }
 
 export function createOverrideActions(
-  { device, settings }: CoreStores,
+  { device, records, settings }: CoreStores,
   { overrides, getReminderState }: ReminderStore,
 ): OverrideActions {
-  function setWaterTimerEnd(date: Date): void {
-    overrides.update({ waterResistanceExpiresAt: floorToMinute(date).toISOString() });
+  function createOrigin(now: Date): OverrideOrigin {
+    return createOverrideOrigin(records.history.getRecentApplication(getDayNumber(now)), now);
+  }
+
+  function setWaterTimer(remainingMinutes: number): void {
+    const now = device.refreshClock();
+    overrides.update({
+      waterResistanceExpiresAt: floorToMinute(addMinutes(now, remainingMinutes)).toISOString(),
+      waterTimerOrigin: createOrigin(now),
+    });
   }
 
   return {
@@ -46,15 +59,17 @@ export function createOverrideActions(
       }
     },
     suppressReapplyToday() {
+      const now = device.refreshClock();
       overrides.update({
-        reapplySuppressedDay: getDayNumber(device.refreshClock()),
+        reapplySuppressedDay: getDayNumber(now),
+        suppressionOrigin: createOrigin(now),
         snooze: null,
         waterResistanceExpiresAt: null,
       });
     },
     resumeReapply: () => overrides.update({ reapplySuppressedDay: null }),
-    startWaterTimer: minutes => setWaterTimerEnd(addMinutes(device.refreshClock(), minutes)),
-    expireWaterTimer: () => setWaterTimerEnd(device.refreshClock()),
+    startWaterTimer: setWaterTimer,
+    expireWaterTimer: () => setWaterTimer(0),
     cancelWaterTimer: () => overrides.update({ waterResistanceExpiresAt: null }),
     requestTestReminder() {
       const fireAt = addSeconds(device.refreshClock(), TEST_REMINDER_DELAY_SECONDS);

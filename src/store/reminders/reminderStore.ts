@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getDayNumber } from '../../domain/day';
-import { NO_OVERRIDES, type ReminderOverrides } from '../../domain/reminders/overrides';
+import {
+  getEffectiveOverrides,
+  NO_OVERRIDES,
+  type ReminderOverrides,
+} from '../../domain/reminders/overrides';
 import { planReminders } from '../../domain/reminders/planReminders';
 import type { ReminderState } from '../../domain/reminders/reminderState';
 import type { NotificationPermission } from '../../services/ReminderScheduler';
@@ -51,7 +55,10 @@ export function createReminderStore(
     const today = getDayNumber(now);
     return {
       settings: settings.state.getState(),
-      overrides: overrides.state.getState(),
+      overrides: getEffectiveOverrides(
+        overrides.state.getState(),
+        records.history.getRecentApplication(today),
+      ),
       latestApplication: records.history.getApplications(today)[0] ?? null,
       isTomorrowLogged: records.history.isDayLogged(today + 1),
     };

@@ -42,11 +42,16 @@ export function createWeatherStore(services: Services, core: CoreStores): Weathe
     return [CURRENT_LOCATION_KEY, ...locations.state.getState().cities.map(city => city.id)];
   }
 
-  async function fetchIntoCache({ key, city }: UvLocation): Promise<WeatherFailure | null> {
-    const resetCountAtStart = resetCount;
+  async function fetchIntoCache(
+    { key, city }: UvLocation,
+    isCancelled: () => boolean,
+  ): Promise<WeatherFailure | null> {
     const position = city ?? (await services.locationProvider.getCoordinates());
     if (isLocationFailure(position)) {
       return position;
+    }
+    if (isCancelled()) {
+      return null;
     }
     const coordinates = roundCoordinates(position);
     const timeZone = city?.timeZone ?? device.state.getState().timeZone;
@@ -55,8 +60,7 @@ export function createWeatherStore(services: Services, core: CoreStores): Weathe
       fetchUvSnapshot(services, { ...coordinates, key, timeZone }),
       forecastEnabled ? fetchForecast(services, coordinates).catch(() => null) : null,
     ]);
-    // The user may have removed the city, or erased all data, during the request.
-    if (resetCount === resetCountAtStart && getLocationKeys().includes(key)) {
+    if (!isCancelled()) {
       cache.updateEntry(key, forecast ? { snapshot, forecast } : { snapshot });
     }
     return forecastEnabled && !forecast ? 'forecastFailed' : null;
@@ -64,10 +68,21 @@ export function createWeatherStore(services: Services, core: CoreStores): Weathe
 
   async function runRequest(location: UvLocation): Promise<void> {
     const { key } = location;
+    const resetCountAtStart = resetCount;
+    const wasForecastEnabled = preferences.state.getState().forecastEnabled;
+    // The user may erase all data, or remove the city, during the request.
+    const isCancelled = (): boolean =>
+      resetCount !== resetCountAtStart || !getLocationKeys().includes(key);
+
     state.setState({ [key]: { isLoading: true, failure: state.getState()[key]?.failure ?? null } });
-    const failure = await fetchIntoCache(location).catch((): WeatherFailure => 'uvFailed');
+    const failure = await fetchIntoCache(location, isCancelled).catch(
+      (): WeatherFailure => 'uvFailed',
+    );
     requestsInFlight.delete(key);
-    state.setState({ [key]: { isLoading: false, failure } });
+    state.setState({ [key]: isCancelled() ? undefined : { isLoading: false, failure } });
+    if (!wasForecastEnabled && preferences.state.getState().forecastEnabled) {
+      await reloadWeather();
+    }
   }
 
   async function reloadWeather(): Promise<void> {

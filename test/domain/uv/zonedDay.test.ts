@@ -13,7 +13,7 @@ it.each([
   });
 });
 
-it.failing("starts at the city's midnight on a date on which the device's zone skips 00:00", () => {
+it("starts at the city's midnight on a date on which the device's zone skips 00:00", () => {
   setTimeZone('America/Santiago');
 
   const { start } = getZonedDayRange(new Date('2027-09-05T12:00Z'), 'Europe/London');

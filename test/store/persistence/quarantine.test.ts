@@ -49,7 +49,7 @@ describe('the report of a corrupt value', () => {
   });
 });
 
-it.failing('launches with a corrupt value while storage rejects writes', async () => {
+it('launches with a corrupt value while storage rejects writes', async () => {
   const { services, application } = await launchAndLog();
   services.storage.set('application:1', '{');
   services.storage.remainingWriteCount = 0;

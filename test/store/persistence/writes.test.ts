@@ -37,7 +37,7 @@ describe('a log', () => {
     expect(writeValue.mock.calls.map(([key]) => key)).toEqual([`dirty:${id}`, `application:${id}`]);
   });
 
-  it.failing('throws only when its record was not saved', async () => {
+  it('throws only when its record was not saved', async () => {
     const { store, services } = await launchAndLog();
     await runAction(() => store.overrides.startWaterTimer(40));
     await moveClock(services, '2027-06-15T10:30');

@@ -16,7 +16,7 @@ describe('a second quick log', () => {
     expect(store.applications.logNow().isRepeat).toBe(expected);
   });
 
-  it.failing('is a repeat within 60 seconds over midnight', async () => {
+  it('is a repeat within 60 seconds over midnight', async () => {
     const { store, services } = await launchAndLog({ now: '2027-06-15T23:59:50' });
     await moveClock(services, '2027-06-16T00:00:10');
 

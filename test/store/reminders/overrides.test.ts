@@ -156,7 +156,7 @@ describe('a water timer started at 10:10, after a log at 10:00', () => {
     expect(getPendingTimes(services, 'waterResistance')).toEqual([]);
   });
 
-  it.failing('keeps running when a watch log from 10:05 arrives late', async () => {
+  it('keeps running when a watch log from 10:05 arrives late', async () => {
     const { services } = await launchAndStartTimer();
 
     await deliverPendingLog(services, { source: 'watch', appliedAt: '2027-06-15T10:05:00+01:00' });
@@ -165,7 +165,7 @@ describe('a water timer started at 10:10, after a log at 10:00', () => {
   });
 });
 
-it.failing('keeps a water timer running over midnight', async () => {
+it('keeps a water timer running over midnight', async () => {
   const { store, services } = await launchAndLog({ now: '2027-06-15T23:30' });
   await runAction(() => store.overrides.startWaterTimer(80));
 

@@ -27,20 +27,17 @@ describe('the reapply reminder', () => {
     ]);
   });
 
-  it.failing(
-    'follows a change to a 12-hour clock while the app stays in the background',
-    async () => {
-      const { services } = await launchStore({ now: '2027-06-15T14:05' });
-      services.lifecycle.enterBackground();
-      services.localeProvider.locale.uses24HourClock = false;
+  it('follows a change to a 12-hour clock while the app stays in the background', async () => {
+    const { services } = await launchStore({ now: '2027-06-15T14:05' });
+    services.lifecycle.enterBackground();
+    services.localeProvider.locale.uses24HourClock = false;
 
-      await deliverPendingLog(services);
+    await deliverPendingLog(services);
 
-      expect(services.reminderScheduler.listPending('reapply')).toMatchObject([
-        { body: 'You last applied at 2:05 PM.' },
-      ]);
-    },
-  );
+    expect(services.reminderScheduler.listPending('reapply')).toMatchObject([
+      { body: 'You last applied at 2:05 PM.' },
+    ]);
+  });
 });
 
 describe('the daily reminder', () => {

@@ -174,7 +174,7 @@ describe('the launch after a crash', () => {
     expect(getTodayApplications(store).map(({ id }) => id)).toEqual(expectedIds);
   });
 
-  it.failing('between a record and the overrides clears "Done for today"', async () => {
+  it('between a record and the overrides clears "Done for today"', async () => {
     const { store, services } = await launchAndLog();
     await runAction(store.overrides.suppressReapplyToday);
     await moveClock(services, '2027-06-15T11:00');
@@ -188,7 +188,7 @@ describe('the launch after a crash', () => {
   });
 });
 
-it.failing('does not retry the drain in a loop while storage rejects writes', async () => {
+it('does not retry the drain in a loop while storage rejects writes', async () => {
   const { services } = await launchStore();
   const writeValue = jest.spyOn(services.storage, 'set');
   // Storage recovers after 100 failures, so that a loop fails this test and does not hang it.

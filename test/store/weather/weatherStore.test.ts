@@ -162,7 +162,7 @@ describe('requests', () => {
     expect(weather.cache.state.getState().entriesByLocationKey).toEqual({});
   });
 
-  it.failing('fetches a forecast that is turned on during a UV request', async () => {
+  it('fetches a forecast that is turned on during a UV request', async () => {
     const { store, weather, uvProvider } = await launchInLondon();
     await delayNextResponse(uvProvider, 5000);
     void weather.reloadWeather();
