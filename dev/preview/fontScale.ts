@@ -22,8 +22,12 @@ function scaleTextProps(props: TextProps, fontScale: number): TextProps {
 
 /** Imitates Dynamic Type, which react-native-web does not implement. */
 export function applyFontScale(fontScale: number): void {
-  const getDimensions = Dimensions.get;
+  const { get: getDimensions, addEventListener } = Dimensions;
   Dimensions.get = name => ({ ...getDimensions(name), fontScale });
+  Dimensions.addEventListener = (type, listener) =>
+    addEventListener(type, () =>
+      listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),
+    );
 
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;

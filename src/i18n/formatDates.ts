@@ -6,9 +6,9 @@ import { i18n } from '.';
 /** 1970-01-04. */
 const FIRST_SUNDAY: DayNumber = 3;
 
-/** "14:30" or "2:30 PM". */
+/** "14:30" or "2:30 PM", with a no-break space. */
 export function formatTime(date: Date, locale: DeviceLocale): string {
-  return format(date, locale.uses24HourClock ? 'HH:mm' : 'h:mm a');
+  return format(date, locale.uses24HourClock ? 'HH:mm' : 'h:mm\u00A0a');
 }
 
 /** "14:00" or "2 PM". */

@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  getDefaultNormalizer,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import type { AppStore } from '../../src/store/appStore';
@@ -7,6 +13,8 @@ import { fakePickers } from '../fakes/fakePickers';
 import { flushAsyncWork, type LaunchOptions, launchStore, restartStore } from './store';
 
 type Name = string | RegExp;
+
+const normalizeSpaces = getDefaultNormalizer();
 
 /** Runs `event` outside the UI, such as a clock change, and waits until the screen has updated. */
 export async function simulateEvent<T>(event: () => T, durationMs = 0) {
@@ -71,14 +79,14 @@ export async function setWheelValue(name: Name, value: Date | number) {
 
 /** Returns the sentence that VoiceOver reads for the status card. */
 export function getStatusText() {
-  return screen.getByRole('summary').props['aria-label'];
+  return normalizeSpaces(screen.getByRole('summary').props['aria-label']);
 }
 
 /** Returns the labels of the application rows on screen, each of which starts with a time. */
 export function getApplicationRowLabels() {
   return screen
     .queryAllByRole('button', { name: /^\d+:\d\d( [AP]M)?, / })
-    .map(row => row.props.accessibilityLabel);
+    .map(row => normalizeSpaces(row.props.accessibilityLabel));
 }
 
 /** Accepts every step of onboarding. */

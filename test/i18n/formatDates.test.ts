@@ -25,10 +25,10 @@ const US: DeviceLocale = {
 const TODAY = parseDay('2027-06-15');
 
 it.each([
-  ['00:05', '12:05 AM'],
-  ['09:00', '9:00 AM'],
-  ['12:00', '12:00 PM'],
-  ['14:30', '2:30 PM'],
+  ['00:05', '12:05\u00A0AM'],
+  ['09:00', '9:00\u00A0AM'],
+  ['12:00', '12:00\u00A0PM'],
+  ['14:30', '2:30\u00A0PM'],
 ])("formats a time as %s or %s, following the device's clock", (time, expected12HourTime) => {
   const date = new Date(`2027-06-15T${time}`);
 
@@ -64,7 +64,7 @@ it.each([
 it("formats an instant in the device's time zone", () => {
   setTimeZone('America/Los_Angeles');
 
-  expect(formatDayAndTime(new Date('2027-06-15T03:30Z'), TODAY, US)).toBe('Yesterday, 8:30 PM');
+  expect(formatDayAndTime(new Date('2027-06-15T03:30Z'), TODAY, US)).toBe('Yesterday, 8:30\u00A0PM');
 });
 
 it.each(['Pacific/Honolulu', 'Pacific/Auckland'])('names weekday 0 Sunday in %s', timeZone => {

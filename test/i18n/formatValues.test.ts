@@ -21,15 +21,15 @@ it('joins the SPF, the areas and the product of an application', () => {
     new Map([[product.id, product]]),
   );
 
-  expect(text).toBe('SPF 50 · Face, neck · Sport Mist');
+  expect(text).toBe('SPF\u00A050 · Face, neck · Sport Mist');
 });
 
 it('omits a product that is not on this device', () => {
-  expect(formatDetails({ spf: 30, areas: [], productId: 'unknown' }, new Map())).toBe('SPF 30');
+  expect(formatDetails({ spf: 30, areas: [], productId: 'unknown' }, new Map())).toBe('SPF\u00A030');
 });
 
 it.each([
-  [{ brand: 'Solis', spf: 50 }, 'Solis · SPF 50 · Spray'],
+  [{ brand: 'Solis', spf: 50 }, 'Solis · SPF\u00A050 · Spray'],
   [{ brand: '', spf: null }, 'Spray'],
 ])('summarizes a spray with %j as "%s"', (fields, expected) => {
   expect(formatProductSummary(buildProduct({ ...fields, form: 'spray' }))).toBe(expected);

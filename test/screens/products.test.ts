@@ -28,7 +28,7 @@ describe('saved products', () => {
       ],
     });
 
-    expect(getLabels(/SPF/)).toEqual(['Aloe Gel, SPF 30 · Gel', 'Zinc Stick, SPF 50 · Stick']);
+    expect(getLabels(/SPF/)).toEqual(['Aloe Gel, SPF\u00A030 · Gel', 'Zinc Stick, SPF\u00A050 · Stick']);
   });
 
   it('saves every field of a new product', async () => {
@@ -69,7 +69,7 @@ describe('saved products', () => {
     await enterText('Name', 'Beach Mist');
     await pressButton('Save');
 
-    expect(getLabels(/Mist/)).toEqual(['Beach Mist, SPF 50 · Spray']);
+    expect(getLabels(/Mist/)).toEqual(['Beach Mist, SPF\u00A050 · Spray']);
   });
 
   it('asks before it discards unsaved edits', async () => {
@@ -117,7 +117,7 @@ describe('saved products', () => {
 
       await pressButton(/^Sport Mist/);
 
-      expect(getLabels(/Mist/)).toEqual(['Aloe Mist, SPF 50 · Spray']);
+      expect(getLabels(/Mist/)).toEqual(['Aloe Mist, SPF\u00A050 · Spray']);
     });
 
     it('clears it from the quick log defaults', () => {

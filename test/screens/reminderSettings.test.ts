@@ -117,8 +117,8 @@ describe('reapply reminder', () => {
     await openSettings(services);
 
     expect(getLabels(/^Reminder hours/)).toEqual([
-      'Reminder hours start, 9:00 AM',
-      'Reminder hours end, 6:00 PM',
+      'Reminder hours start, 9:00\u00A0AM',
+      'Reminder hours end, 6:00\u00A0PM',
     ]);
   });
 });

@@ -6,7 +6,7 @@ export const application = {
   time: 'Time',
   minutesAgo: '{{count}} min ago',
   spf: 'SPF',
-  spfValue: 'SPF {{spf}}',
+  spfValue: 'SPF\u00A0{{spf}}',
   spfNone: 'None',
   spfOther: 'Other',
   spfPicker: 'SPF from 1 to 100',

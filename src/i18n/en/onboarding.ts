@@ -27,7 +27,7 @@ export const onboarding = {
   },
   dailyTime: {
     title: 'Pick a daily time',
-    message: "If you haven't logged by then, you'll get one reminder.",
+    message: "You're reminded only if you haven't logged.",
     picker: 'Daily reminder time',
     confirm: 'Remind me at {{time}}',
   },

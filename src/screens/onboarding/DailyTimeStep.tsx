@@ -27,7 +27,7 @@ export function DailyTimeStep({ onBack }: { onBack(): void }): ReactNode {
   return (
     <OnboardingPage
       step="dailyTime"
-      illustration={<IconIllustration icon="mug-saucer" compactSize={76} />}
+      illustration={<IconIllustration icon="mug-saucer" compactSize={64} />}
       action={{
         label: t('onboarding.dailyTime.confirm', { time }),
         onPress: () => completeOnboarding({ dailyEnabled: true, dailyTime }),

@@ -13,7 +13,7 @@ import { type ColorName, createStyleHook, gradients, radii, useColors } from '..
 
 const COMPACT_WINDOW_HEIGHT = 820;
 
-function useGraphicSize(compactSize = 132): number {
+function useGraphicSize(compactSize = 120): number {
   return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? compactSize : 190;
 }
 

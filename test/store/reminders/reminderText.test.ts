@@ -23,7 +23,7 @@ describe('the reapply reminder', () => {
     await runAction(() => services.lifecycle.enterForeground());
 
     expect(scheduler.listPending('reapply')).toMatchObject([
-      { body: 'You last applied at 2:05 PM.' },
+      { body: 'You last applied at 2:05\u00A0PM.' },
     ]);
   });
 
@@ -35,7 +35,7 @@ describe('the reapply reminder', () => {
     await deliverPendingLog(services);
 
     expect(services.reminderScheduler.listPending('reapply')).toMatchObject([
-      { body: 'You last applied at 2:05 PM.' },
+      { body: 'You last applied at 2:05\u00A0PM.' },
     ]);
   });
 });
