@@ -1,15 +1,11 @@
 // Builds what Xcode's bundling phase builds, and checks that it contains only the app.
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, statSync } from 'node:fs';
 import { BUNDLE_DIRECTORY, BUNDLE_PATH, readBundledFiles, SOURCE_MAP_PATH } from './iosBundle';
+import { runCommand } from './runCommand';
 
 const BYTECODE_PATH = `${BUNDLE_DIRECTORY}/main.hbc`;
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
 const DEVELOPMENT_FILE_PATTERN = /^(dev|test|node_modules\/(react-native-web|react-dom))\//;
-
-function runCommand(command: string, commandArguments: string[]): void {
-  execFileSync(command, commandArguments, { stdio: ['ignore', 'ignore', 'inherit'] });
-}
 
 mkdirSync(BUNDLE_DIRECTORY, { recursive: true });
 runCommand('react-native', [

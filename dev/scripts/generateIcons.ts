@@ -1,5 +1,5 @@
 // Renders assets/icon/icon.svg into the asset catalogs. Run it from the project root:
-//   npx tsx dev/scripts/generateIcons.ts
+//   npm run generate:icons
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { findChromium } from './findChromium';
