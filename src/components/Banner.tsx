@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/useTextLayout';
 import { radii, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { TextButton } from './TextButton';
@@ -11,12 +11,18 @@ const TONES = {
   overlay: { background: 'gradientOverlay', content: 'onGradient' },
 } as const;
 
+export interface BannerAction {
+  label: string;
+  accessibilityLabel?: string;
+  onPress(): void;
+}
+
 interface BannerProps {
   tone?: keyof typeof TONES;
   icon?: IconName;
   title: string;
   message?: string;
-  action?: { label: string; accessibilityLabel?: string; onPress(): void };
+  action?: BannerAction;
 }
 
 /** A notice, with the action that resolves it. */

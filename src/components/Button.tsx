@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/useTextLayout';
 import { type ColorName, MIN_TOUCH_SIZE, radii, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useTextLayout';
 import { CARD_PADDING, createStyleHook, MIN_TOUCH_SIZE, radii } from '../theme';
 import { Typography } from './Typography';
 
@@ -11,8 +12,9 @@ interface CardTitleProps {
 
 function CardTitle({ title, accessory }: CardTitleProps): ReactNode {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
-    <View style={styles.titleRow}>
+    <View style={[styles.titleRow, isNarrowLayout && styles.wrappingTitleRow]}>
       <Typography role="heading" variant="cardTitle">
         {title}
       </Typography>
@@ -78,5 +80,6 @@ const useStyles = createStyleHook(colors => ({
     marginVertical: -3,
     paddingHorizontal: CARD_PADDING,
   },
+  wrappingTitleRow: { marginVertical: 2 },
   content: { gap: CARD_PADDING, paddingHorizontal: CARD_PADDING, paddingBottom: 4 },
 }));

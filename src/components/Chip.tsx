@@ -49,7 +49,7 @@ const useStyles = createStyleHook(colors => ({
     paddingVertical: 4,
     borderRadius: radii.statusCard,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.secondaryBackground,
   },
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },

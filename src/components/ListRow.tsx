@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/useTextLayout';
 import { createStyleHook, radii } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
@@ -14,6 +14,7 @@ export interface ListRowProps {
   /** Shown after the text, or below it at large text sizes. */
   children?: ReactNode;
   trailingIcon?: IconName;
+  isSelected?: boolean;
 }
 
 /** The layout of an inset row. `LinkRow` and `SwitchRow` make it a control. */
@@ -24,6 +25,7 @@ export function ListRow({
   accentColor,
   children,
   trailingIcon,
+  isSelected = false,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -50,6 +52,7 @@ export function ListRow({
         {children}
       </View>
       {trailingIcon && <Icon name={trailingIcon} size={12} />}
+      {isSelected && <Icon name="circle-check" color="primary" size={22} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/useTextLayout';
 import { CARD_PADDING } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
@@ -19,8 +19,8 @@ export function Note({
 }: NoteProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.note, !isLargeText && styles.row]}>
-      <Icon name={icon} color={color} />
+    <View style={styles.note}>
+      {!isLargeText && <Icon name={icon} color={color} />}
       <Typography variant="caption" color={color}>
         {text}
       </Typography>
@@ -29,6 +29,11 @@ export function Note({
 }
 
 const styles = StyleSheet.create({
-  note: { columnGap: 12, rowGap: 4, paddingHorizontal: CARD_PADDING, paddingVertical: 4 },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 4,
+  },
 });

@@ -1,26 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useAppStore, useServices } from '../hooks/useAppContext';
+import { useAppStore } from '../hooks/useAppContext';
 import { Banner } from './Banner';
-import { showLinkError } from './toast/showToast';
+import { useOpenSettingsAction } from './useOpenSettingsAction';
 
 /** Shown while notifications are not allowed, with the step that allows them. */
 export function PermissionBanner({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation();
   const { reminders } = useAppStore();
-  const { systemUi } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const permission = useStore(reminders.state, state => state.permission);
   if (permission === null || permission === 'granted') {
     return null;
   }
 
   const actions = {
-    denied: {
-      label: t('common.openSettings'),
-      accessibilityLabel: t('common.openSettingsLabel'),
-      onPress: () => systemUi.openAppSettings().catch(showLinkError),
-    },
+    denied: openSettingsAction,
     undetermined: {
       label: t('reminders.permission.turnOn'),
       accessibilityLabel: t('reminders.permission.turnOnLabel'),

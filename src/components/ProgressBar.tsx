@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useTextLayout';
 import { createStyleHook, radii } from '../theme';
 import { Typography } from './Typography';
 
@@ -13,9 +14,10 @@ interface ProgressBarProps {
 /** A labelled horizontal bar. It is spoken as its label and `valueText`. */
 export function ProgressBar({ label, valueText, fraction }: ProgressBarProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible role="img" aria-label={`${label}, ${valueText}`} style={styles.container}>
-      <View style={styles.labels}>
+    <View accessible aria-label={`${label}, ${valueText}`} style={styles.container}>
+      <View style={!isLargeText && styles.labels}>
         <Typography variant="label">{label}</Typography>
         <Typography variant="caption" color="mutedForeground">
           {valueText}

@@ -27,7 +27,7 @@ export function RoundButton({
       onPress={onPress}
       style={[styles.button, hasBorder && styles.bordered]}
     >
-      <Icon name={icon} color={disabled ? 'divider' : 'foreground'} />
+      <Icon name={icon} color={disabled ? 'controlBorder' : 'foreground'} />
     </Touchable>
   );
 }
@@ -42,7 +42,7 @@ const useStyles = createStyleHook(colors => ({
   },
   bordered: {
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.secondaryBackground,
   },
 }));

@@ -22,7 +22,7 @@ export function Skeleton({ label, blocks }: SkeletonProps): ReactNode {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    const fade = withTiming(0.4, createTimingConfig(durationsMs.skeletonPulse));
+    const fade = withTiming(0.5, createTimingConfig(durationsMs.skeletonPulse));
     opacity.set(withRepeat(fade, -1, true, undefined, ReduceMotion.Never));
   }, [opacity]);
 
@@ -42,5 +42,5 @@ export function Skeleton({ label, blocks }: SkeletonProps): ReactNode {
 
 const useStyles = createStyleHook(colors => ({
   container: { gap: CARD_PADDING },
-  block: { borderRadius: radii.row, backgroundColor: colors.tertiaryBackground },
+  block: { borderRadius: radii.row, backgroundColor: colors.divider },
 }));

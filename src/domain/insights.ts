@@ -2,6 +2,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import type { Application, BodyArea } from './application';
 import { type DayNumber, getDayStart, getWeekday } from './day';
 import type { HistoryIndex } from './HistoryIndex';
+import { getLastCountedDay } from './streak';
 
 export const INSIGHTS_DAY_COUNT = 365;
 export const MIN_LOGGED_DAYS_FOR_INSIGHTS = 3;
@@ -40,10 +41,9 @@ function getDayRange(lastDay: DayNumber, dayCount: number): DayNumber[] {
   return Array.from({ length: dayCount }, (_, offset) => lastDay - offset);
 }
 
-/** As with the streak, a period ends yesterday until today has a log. */
 function getLoggingRate(history: HistoryIndex, today: DayNumber, periodDays: number): LoggingRate {
   const firstLoggedDay = history.getLoggedDays()[0] ?? Infinity;
-  const lastDay = history.isDayLogged(today) ? today : today - 1;
+  const lastDay = getLastCountedDay(history, today);
   const eligibleDays = getDayRange(lastDay, periodDays).filter(day => day >= firstLoggedDay);
   return {
     periodDays,

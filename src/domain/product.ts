@@ -4,7 +4,7 @@ export const PRODUCT_FORMS = ['lotion', 'spray', 'stick', 'gel', 'powder', 'othe
 export type ProductForm = (typeof PRODUCT_FORMS)[number];
 
 export const WATER_RESISTANT_MINUTES = [0, 40, 80] as const;
-export type WaterResistantMinutes = (typeof WATER_RESISTANT_MINUTES)[number];
+type WaterResistantMinutes = (typeof WATER_RESISTANT_MINUTES)[number];
 
 export const MAX_PRODUCT_TEXT_LENGTH = 80;
 

@@ -1,9 +1,14 @@
 import type { DayNumber } from './day';
 import type { HistoryIndex } from './HistoryIndex';
 
-/** Counts consecutive logged days that end on `today`, or on the day before while it has no log. */
+/** Returns the last day that streaks and rates count: `today`, or the day before until it has a log. */
+export function getLastCountedDay(history: HistoryIndex, today: DayNumber): DayNumber {
+  return history.isDayLogged(today) ? today : today - 1;
+}
+
+/** Counts the consecutive logged days that end on the last counted day. */
 export function getCurrentStreak(history: HistoryIndex, today: DayNumber): number {
-  const lastDay = history.isDayLogged(today) ? today : today - 1;
+  const lastDay = getLastCountedDay(history, today);
   let streak = 0;
   while (history.isDayLogged(lastDay - streak)) {
     streak += 1;

@@ -1,11 +1,11 @@
-import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Forecast } from '../domain/uv/forecast';
 import { getUvDay, type UvDay } from '../domain/uv/uvDay';
 import { getUvLocation, type UvLocation } from '../domain/uv/uvLocation';
 import type { UvSnapshot } from '../domain/uv/uvSnapshot';
-import { formatTime } from '../i18n/formatDates';
+import { isOtherTimeZone } from '../domain/uv/zonedDay';
+import { formatTime, formatZonedTime } from '../i18n/formatDates';
 import type { WeatherFailure } from '../store/weather/weatherStore';
 import { useAppStore } from './useAppContext';
 import { useDevice, usePreference } from './useStoreState';
@@ -56,13 +56,13 @@ export function useWeather(): Weather | null {
     location,
     locationName: location.city?.name ?? currentLocationName,
     timeZone,
-    isOtherTimeZone: toZonedTime(now, timeZone).getTime() !== now.getTime(),
+    isOtherTimeZone: isOtherTimeZone(timeZone, now),
     snapshot,
     uvDay: snapshot ? getUvDay(snapshot, now, timeZone) : null,
     forecast,
     isLoading,
     failure,
     isOffline: !isOnline || failure === 'uvFailed',
-    formatLocalTime: date => formatTime(toZonedTime(date, timeZone), locale),
+    formatLocalTime: date => formatZonedTime(date, timeZone, locale),
   };
 }

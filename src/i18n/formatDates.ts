@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { type DayNumber, getDayNumber, getDayStart } from '../domain/day';
 import type { DeviceLocale } from '../services/LocaleProvider';
 import { i18n } from '.';
@@ -9,6 +10,14 @@ const FIRST_SUNDAY: DayNumber = 3;
 /** "14:30" or "2:30 PM", with a no-break space. */
 export function formatTime(date: Date, locale: DeviceLocale): string {
   return format(date, locale.uses24HourClock ? 'HH:mm' : 'h:mm\u00A0a');
+}
+
+export function formatZonedTime(
+  date: Date | string,
+  timeZone: string,
+  locale: DeviceLocale,
+): string {
+  return formatTime(toZonedTime(date, timeZone), locale);
 }
 
 /** "14:00" or "2 PM". */

@@ -36,5 +36,5 @@ function NumberPicker(props: NumberPickerProps): ReactNode {
 export const pickers: Pickers = { DateTimePicker, NumberPicker };
 
 const styles = StyleSheet.create({
-  datePicker: { alignSelf: 'center' },
+  datePicker: { alignSelf: 'center', maxWidth: '100%' },
 });

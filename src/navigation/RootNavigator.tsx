@@ -50,7 +50,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer theme={theme}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation }}
-        // With a screen reader a toast has no timeout, and must not outlive the entry that it can undo.
+        // A toast must not offer Edit or Undo for an entry that a form has changed since.
         screenListeners={{ focus: hideToast }}
       >
         {isOnboarded ? (

@@ -34,7 +34,7 @@ export interface SyncRecord {
   systemFields?: string;
 }
 
-export interface SyncPage {
+interface SyncPage {
   records: SyncRecord[];
   cursor: string;
   hasMore: boolean;

@@ -15,7 +15,7 @@ it('check 9, offline UV: shows the cached value with "offline" after a restart',
   await simulateEvent(() => services.network.setOnline(false));
   await restartApp(services);
 
-  expect(screen.getByRole('img', { name: 'UV 6, High' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('UV 6, High')).toBeOnTheScreen();
   expect(screen.getByText('test fake · updated 11:00, offline')).toBeOnTheScreen();
 });
 
@@ -30,6 +30,6 @@ it('check 10, location denied: offers city search and loads UV for the saved cit
   await pressButton('London, England, United Kingdom');
 
   expect(screen.getByRole('radio', { name: 'London' })).toBeChecked();
-  expect(screen.getByRole('img', { name: 'UV 6, High' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('UV 6, High')).toBeOnTheScreen();
   expect(services.uvProvider.uvRequests).toEqual([{ lat: 51.51, lon: -0.13 }]);
 });

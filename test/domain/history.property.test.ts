@@ -8,7 +8,7 @@ import { buildApplication } from '../builders/records';
 import { formatDay, parseDay } from './days';
 import { createZoneFormatter, TIME_ZONE_CASES } from './timeZoneCases';
 
-const PARAMETERS = { seed: 20270328, numRuns: 100 };
+const PROPERTY_TEST_PARAMETERS = { seed: 20270328, numRuns: 100 };
 
 /** Reads after each write, so that a stale cache would show. */
 function buildIndexIncrementally(writes: Application[]) {
@@ -68,7 +68,7 @@ describe.each(TIME_ZONE_CASES)('in $timeZone around $date', ({ timeZone, date })
       expect(history.getApplicationCount()).toBe(expectedRows.length);
     });
 
-    fc.assert(property, PARAMETERS);
+    fc.assert(property, PROPERTY_TEST_PARAMETERS);
   });
 
   it('computes the same current streak as a naive reference', () => {
@@ -83,7 +83,7 @@ describe.each(TIME_ZONE_CASES)('in $timeZone around $date', ({ timeZone, date })
       );
     });
 
-    fc.assert(property, PARAMETERS);
+    fc.assert(property, PROPERTY_TEST_PARAMETERS);
   });
 
   it('computes the same longest streak as a naive reference', () => {
@@ -95,7 +95,7 @@ describe.each(TIME_ZONE_CASES)('in $timeZone around $date', ({ timeZone, date })
       expect(streak).toBe(Math.max(0, ...days.map(day => countConsecutiveDays(days, day))));
     });
 
-    fc.assert(property, PARAMETERS);
+    fc.assert(property, PROPERTY_TEST_PARAMETERS);
   });
 
   it('starts the day at its first instant', () => {

@@ -64,7 +64,9 @@ it.each([
 it("formats an instant in the device's time zone", () => {
   setTimeZone('America/Los_Angeles');
 
-  expect(formatDayAndTime(new Date('2027-06-15T03:30Z'), TODAY, US)).toBe('Yesterday, 8:30\u00A0PM');
+  expect(formatDayAndTime(new Date('2027-06-15T03:30Z'), TODAY, US)).toBe(
+    'Yesterday, 8:30\u00A0PM',
+  );
 });
 
 it.each(['Pacific/Honolulu', 'Pacific/Auckland'])('names weekday 0 Sunday in %s', timeZone => {

@@ -25,7 +25,9 @@ it('joins the SPF, the areas and the product of an application', () => {
 });
 
 it('omits a product that is not on this device', () => {
-  expect(formatDetails({ spf: 30, areas: [], productId: 'unknown' }, new Map())).toBe('SPF\u00A030');
+  expect(formatDetails({ spf: 30, areas: [], productId: 'unknown' }, new Map())).toBe(
+    'SPF\u00A030',
+  );
 });
 
 it.each([

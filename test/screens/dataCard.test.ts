@@ -168,3 +168,39 @@ it('shows an error, never "Logged", when the write after the dirty mark fails', 
   expect(screen.getByText(/^That couldn't be saved/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Logged/)).not.toBeOnTheScreen();
 });
+
+describe('Today, after sync has turned itself off', () => {
+  async function switchAccountAndOpenToday() {
+    const { services } = await openSettings();
+    await toggleSync();
+    await openTab('Today');
+    services.syncStore.accountId = 'account-2';
+    await simulateEvent(() => services.lifecycle.enterForeground());
+  }
+
+  it('gives the reason', async () => {
+    await switchAccountAndOpenToday();
+
+    expect(screen.getByText(/^A different iCloud account signed in/)).toBeOnTheScreen();
+  });
+
+  it('lets the user dismiss the report', async () => {
+    await switchAccountAndOpenToday();
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText('Sync was turned off')).toBeNull();
+  });
+});
+
+it('opens one share sheet for a double tap on an export', async () => {
+  const { services } = await openSettings();
+  const shareFile = jest
+    .spyOn(services.fileTransfer, 'shareFile')
+    .mockReturnValue(new Promise(() => {}));
+
+  await pressButton(/^Export backup/);
+  await pressButton(/^Export backup/);
+
+  expect(shareFile).toHaveBeenCalledTimes(1);
+});

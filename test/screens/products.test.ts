@@ -28,7 +28,10 @@ describe('saved products', () => {
       ],
     });
 
-    expect(getLabels(/SPF/)).toEqual(['Aloe Gel, SPF\u00A030 · Gel', 'Zinc Stick, SPF\u00A050 · Stick']);
+    expect(getLabels(/SPF/)).toEqual([
+      'Aloe Gel, SPF\u00A030 · Gel',
+      'Zinc Stick, SPF\u00A050 · Stick',
+    ]);
   });
 
   it('saves every field of a new product', async () => {
@@ -121,7 +124,7 @@ describe('saved products', () => {
     });
 
     it('clears it from the quick log defaults', () => {
-      expect(getButton('Quick log defaults, SPF 50')).toBeOnTheScreen();
+      expect(getButton('Quick log defaults, Time only')).toBeOnTheScreen();
     });
   });
 });

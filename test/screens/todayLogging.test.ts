@@ -122,7 +122,7 @@ describe('with a screen reader', () => {
     expect(focusedElements.map(element => element.props.role)).toEqual(['alert']);
   });
 
-  it('keeps Undo available without a timeout', async () => {
+  it('keeps Undo available for longer', async () => {
     await logWithScreenReader();
 
     await advanceTimers(30_000);
@@ -141,7 +141,7 @@ describe('with a screen reader', () => {
 });
 
 describe('water timer', () => {
-  const EXPIRED_ADVICE = 'Reapply now, after swimming or sweating';
+  const EXPIRED_ADVICE = 'Reapply now, Your usual reminder is still set for 12:00.';
 
   async function openWaterTimer(waterResistantMinutes: 0 | 40 | 80 = 80) {
     const product = buildProduct({ waterResistantMinutes });
@@ -190,7 +190,7 @@ describe('water timer', () => {
 
     await simulateEvent(() => services.clock.advanceMinutes(40));
 
-    expect(screen.getByText(EXPIRED_ADVICE)).toBeOnTheScreen();
+    expect(getStatusText()).toBe(EXPIRED_ADVICE);
   });
 
   it('advises reapplying after "Just got out"', async () => {
@@ -198,7 +198,16 @@ describe('water timer', () => {
 
     await pressButton('Just got out');
 
-    expect(screen.getByText(EXPIRED_ADVICE)).toBeOnTheScreen();
+    expect(getStatusText()).toBe(EXPIRED_ADVICE);
+  });
+
+  it('asks for a reapplication before another timer after "Just got out"', async () => {
+    await openWaterTimer();
+    await pressButton('Just got out');
+
+    await pressButton('Swimming or sweating');
+
+    expect(screen.getByText('Reapply and log it before you go in again.')).toBeOnTheScreen();
   });
 
   it.each(['Cancel water timer', 'Log sunscreen'])('is cleared by "%s"', async buttonName => {

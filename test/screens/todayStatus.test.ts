@@ -12,7 +12,7 @@ import {
 import { buildApplications, buildJuneApplications } from './applications';
 import { getButton, getHeading } from './queries';
 
-const NOT_LOGGED_STATUS = "No sunscreen logged yet today, One tap, once it's on.";
+const NOT_LOGGED_STATUS = 'No sunscreen logged yet today, Put it on, then tap to log.';
 
 /** Launches at `clockTime` on 2027-06-15, with one application at 10:00. */
 function launchAfterLog(clockTime: string) {

@@ -14,19 +14,18 @@ import { TextButton } from '../TextButton';
 import { Touchable } from '../Touchable';
 
 interface OptionRowProps extends ListRowProps {
-  isSelected: boolean;
   onPress(): void;
 }
 
-function OptionRow({ isSelected, onPress, ...rowProps }: OptionRowProps): ReactNode {
+function OptionRow({ onPress, ...rowProps }: OptionRowProps): ReactNode {
   return (
     <Touchable
       role="radio"
       aria-label={joinSpokenParts([rowProps.title, rowProps.subtitle])}
-      aria-checked={isSelected}
+      aria-checked={rowProps.isSelected}
       onPress={onPress}
     >
-      <ListRow {...rowProps} trailingIcon={isSelected ? 'check' : undefined} />
+      <ListRow {...rowProps} />
     </Touchable>
   );
 }

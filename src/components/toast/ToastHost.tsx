@@ -6,6 +6,7 @@ import { CARD_GAP, TAB_BAR_HEIGHT } from '../../theme';
 import { ToastView } from './ToastView';
 
 const VISIBILITY_MS = 5000;
+const SCREEN_READER_VISIBILITY_MS = 60_000;
 
 const TOAST_CONFIG: ToastConfig = {
   daycoat: ({ isVisible, props, hide }) => isVisible && <ToastView content={props} onHide={hide} />,
@@ -25,8 +26,7 @@ export function ToastHost(): ReactNode {
       animationConfig={NO_ANIMATION}
       position="bottom"
       bottomOffset={insets.bottom + TAB_BAR_HEIGHT + CARD_GAP}
-      visibilityTime={VISIBILITY_MS}
-      autoHide={!isScreenReaderEnabled}
+      visibilityTime={isScreenReaderEnabled ? SCREEN_READER_VISIBILITY_MS : VISIBILITY_MS}
     />
   );
 }

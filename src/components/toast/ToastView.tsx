@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useAppContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import { useDevice } from '../../hooks/useStoreState';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, SCREEN_PADDING } from '../../theme';
 import { Entrance } from '../Entrance';
@@ -40,20 +40,22 @@ export function ToastView({ content, onHide }: ToastViewProps): ReactNode {
           {content.message}
         </Typography>
       </View>
-      {content.actions?.map(({ label, onPress }) => (
-        <TextButton
-          key={label}
-          color="background"
-          label={label}
-          onPress={() => {
-            onHide();
-            onPress();
-          }}
-        />
-      ))}
-      {isScreenReaderEnabled && (
-        <TextButton color="background" label={t('common.dismiss')} onPress={() => onHide()} />
-      )}
+      <View style={[styles.actions, isLargeText && styles.largeActions]}>
+        {content.actions?.map(({ label, onPress }) => (
+          <TextButton
+            key={label}
+            color="background"
+            label={label}
+            onPress={() => {
+              onHide();
+              onPress();
+            }}
+          />
+        ))}
+        {isScreenReaderEnabled && (
+          <TextButton color="background" label={t('common.dismiss')} onPress={() => onHide()} />
+        )}
+      </View>
     </Entrance>
   );
 }
@@ -72,6 +74,8 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.foreground,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  largeActions: { width: '100%', columnGap: 32 },
   message: {
     flexDirection: 'row',
     flexGrow: 1,

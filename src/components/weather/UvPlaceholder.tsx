@@ -33,8 +33,13 @@ function ActionRow({
   );
 }
 
+interface UvPlaceholderProps {
+  weather: Weather | null;
+  size: 'compact' | 'detailed';
+}
+
 /** Stands in for UV that is not chosen yet, loading or unavailable. */
-export function UvPlaceholder({ weather }: { weather: Weather | null }): ReactNode {
+export function UvPlaceholder({ weather, size }: UvPlaceholderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { locations, reloadWeather } = useAppStore().weather;
@@ -42,13 +47,15 @@ export function UvPlaceholder({ weather }: { weather: Weather | null }): ReactNo
   const openCities = (): void => navigation.navigate('Cities');
 
   if (!weather) {
+    const title = t('uv.location.promptTitle');
+    const message = t('uv.location.promptMessage');
     return (
       <>
-        <ListRow
-          icon="cloud-sun"
-          title={t('uv.location.promptTitle')}
-          subtitle={t('uv.location.promptMessage')}
-        />
+        {size === 'compact' ? (
+          <ListRow icon="cloud-sun" title={title} subtitle={message} />
+        ) : (
+          <EmptyState icon="cloud-sun" title={title} message={message} />
+        )}
         <ActionRow
           actions={[
             {
@@ -66,7 +73,11 @@ export function UvPlaceholder({ weather }: { weather: Weather | null }): ReactNo
     return (
       <Skeleton
         label={t('uv.loading')}
-        blocks={[{ height: 44, width: '45%' }, { height: 88 }, { height: 18, width: '70%' }]}
+        blocks={[
+          { height: 44, width: '45%' },
+          { height: size === 'compact' ? 112 : 280 },
+          { height: 18, width: '70%' },
+        ]}
       />
     );
   }

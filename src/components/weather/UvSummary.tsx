@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getUvReading } from '../../domain/uv/uvLevel';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import type { Weather } from '../../hooks/useWeather';
 import { formatUvReading } from '../../i18n/formatValues';
 import { Typography } from '../Typography';
@@ -23,19 +23,19 @@ export function UvSummary({ uv, weather }: UvSummaryProps): ReactNode {
 
   return (
     <View style={!isLargeText && styles.row}>
-      <View accessible role="img" aria-label={formatUvReading(uv)} style={styles.reading}>
-        <Typography variant="display">{index}</Typography>
+      <View accessible aria-label={formatUvReading(uv)} style={styles.reading}>
+        <Typography variant="display" color={weather.uvDay ? 'foreground' : 'mutedForeground'}>
+          {index}
+        </Typography>
         <UvLevelBadge level={level} />
       </View>
-      {peak && (
+      {peak && peakIndex > 0 && (
         <View accessible style={!isLargeText && styles.peak}>
           <Typography variant="caption" color="mutedForeground">
             {t('uv.peak')}
           </Typography>
           <Typography weight="semibold">
-            {peakIndex === 0
-              ? t('uv.noPeak')
-              : t('uv.peakValue', { index: peakIndex, time: weather.formatLocalTime(peak.time) })}
+            {t('uv.peakValue', { index: peakIndex, time: weather.formatLocalTime(peak.time) })}
           </Typography>
         </View>
       )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDayNumber, getWeekday } from '../../domain/day';
 import { getSourceMark, type UvSnapshot } from '../../domain/uv/uvSnapshot';
 import { useServices } from '../../hooks/useAppContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import { useDevice } from '../../hooks/useStoreState';
 import { formatTime, formatWeekday } from '../../i18n/formatDates';
 import { joinDetails } from '../../i18n/formatValues';
@@ -33,6 +33,8 @@ export function WeatherSource({
   const time = formatTime(new Date(fetchedAt), useDevice('locale'));
   const fetchDay = getDayNumber(new Date(fetchedAt));
   const weekday = formatWeekday(getWeekday(fetchDay), 'long');
+  // An older snapshot has no hours for today, and `UvNotes` gives its full date.
+  const isFromPastWeek = fetchDay < today && today - fetchDay < 7;
   const { attribution } = snapshot;
 
   return (
@@ -40,7 +42,7 @@ export function WeatherSource({
       <Typography variant="caption" color="mutedForeground" style={styles.text}>
         {joinDetails([
           getSourceMark(snapshot),
-          fetchDay !== today && t('uv.earlierForecast', { weekday }),
+          isFromPastWeek && t('uv.earlierForecast', { weekday }),
           t(isOffline ? 'uv.updatedOffline' : 'uv.updated', { time }),
         ])}
       </Typography>

@@ -20,15 +20,11 @@ function findRowIndexes(searchIndex: string, text: string): number[] {
 }
 
 /**
- * Returns the cities with a word that starts with `query`, largest first. An exact match is always
+ * Returns the cities with a word that starts with `text`, largest first. An exact match is always
  * included, however small the city. Alternate names, many of them historical, match last, unless
- * only an alternate name matches exactly. Text after a comma, such as a country, is ignored.
+ * only an alternate name matches exactly.
  */
-export function searchCities(cityList: CityList, query: string): City[] {
-  const text = normalizeCityName(query.replace(/,.*/, ''));
-  if (text === '') {
-    return [];
-  }
+function findCities(cityList: CityList, text: string): City[] {
   const alternateNameIndex =
     text.length >= MIN_ALTERNATE_QUERY_LENGTH ? cityList.alternateNameIndex : '';
   const exactNameMatches = findRowIndexes(cityList.nameIndex, `| ${text}|`);
@@ -42,4 +38,14 @@ export function searchCities(cityList: CityList, query: string): City[] {
   const secondaryMatches = findRowIndexes(alternateNameIndex, `| ${text}`);
   const rowIndexes = new Set([...primaryMatches, ...secondaryMatches]);
   return [...rowIndexes].map(rowIndex => getCity(cityList, rowIndex));
+}
+
+/** Searches for `query`, ignoring a region or country: text after a comma, or a last word. */
+export function searchCities(cityList: CityList, query: string): City[] {
+  const text = normalizeCityName(query.replace(/,.*/, ''));
+  const cities = text === '' ? [] : findCities(cityList, text);
+  const lastSpaceIndex = text.lastIndexOf(' ');
+  return cities.length === 0 && lastSpaceIndex !== -1
+    ? findCities(cityList, text.slice(0, lastSpaceIndex))
+    : cities;
 }

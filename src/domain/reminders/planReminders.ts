@@ -57,9 +57,10 @@ function planReapplyAndSnoozeReminders(state: ReminderState, now: Date): Planned
   const status = getReapplyStatus(state, now);
   const snooze = getActiveSnooze(state, now);
   const startTime = snooze ? new Date(snooze.fireAt) : now;
-  const reapplyTimes = hasReapplyTime(status)
-    ? getReapplyTimes(new Date(status.application.appliedAt), state.settings)
-    : [];
+  const reapplyTimes =
+    hasReapplyTime(status) || status.kind === 'outsideWindow'
+      ? getReapplyTimes(new Date(status.application.appliedAt), state.settings)
+      : [];
   const reminders = reapplyTimes
     .filter(fireAt => fireAt > startTime)
     .map(fireAt => createReminder('reapply', fireAt));

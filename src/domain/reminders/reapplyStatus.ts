@@ -1,6 +1,7 @@
 import type { Application } from '../application';
+import { setClockTime } from '../clockTime';
 import { getDayNumber } from '../day';
-import { getReapplyTimes, getWindowExpiry } from './reapplyTimes';
+import { getIntervalEnd, getReapplyTimes, getWindowExpiry } from './reapplyTimes';
 import type { ReminderState } from './reminderState';
 
 /** A reapply time exists: it is ahead (`counting`) or has passed (`due`). */
@@ -42,8 +43,11 @@ export function getReapplyStatus(state: ReminderState, now: Date): ReapplyStatus
   if (overrides.reapplySuppressedDay === today) {
     return { kind: 'suppressed', application };
   }
-  const [reapplyTime] = getReapplyTimes(appliedAt, settings);
-  if (!reapplyTime) {
+  const reapplyTime = getIntervalEnd(appliedAt, settings);
+  const windowStart = setClockTime(now, settings.windowStart);
+  // With repeats, a reapply time before the window still has reminders, and is due once it opens.
+  const isBeforeWindow = reapplyTime < windowStart && now < windowStart;
+  if (isBeforeWindow || getReapplyTimes(appliedAt, settings).length === 0) {
     return { kind: 'outsideWindow', application };
   }
   return { kind: now < reapplyTime ? 'counting' : 'due', application, reapplyTime };

@@ -7,5 +7,5 @@ export const REMINDER_ACTIONS: Record<ReminderCategory, readonly ReminderAction[
   daily: ['log', 'snooze'],
   reapply: ['log', 'snooze', 'suppress'],
   waterResistance: ['log'],
-  test: ['log'],
+  test: [],
 };

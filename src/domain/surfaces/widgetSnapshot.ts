@@ -10,12 +10,13 @@ import {
 import { getWindowExpiry } from '../reminders/reapplyTimes';
 import type { ReminderState } from '../reminders/reminderState';
 import { getUvReading, type UvReading } from '../uv/uvLevel';
+import { CURRENT_LOCATION_KEY } from '../uv/uvLocation';
 import { findUvHour, getSourceMark, type UvHour, type UvSnapshot } from '../uv/uvSnapshot';
 
 const COUNTDOWN_STEP_MS = 5 * millisecondsInMinute;
 
 /** What the widgets and the watch show from `date` until the next entry. Times are ISO 8601 UTC. */
-export interface WidgetSnapshotEntry {
+interface WidgetSnapshotEntry {
   date: string;
   status: ReapplyStatus['kind'];
   lastAppliedAt: string | null;
@@ -59,7 +60,10 @@ function getStatusTimestamps(state: ReminderState, now: Date): number[] {
 
 /** Returns the cached hours from the current one to the end of tomorrow. */
 function getUpcomingUvHours(uvSnapshot: UvSnapshot | null, now: Date): UvHour[] {
-  const endTimestamp = getDayStart(getDayNumber(now) + 2).getTime();
+  // The user may have travelled since the fetch, so the current location's hours count from then.
+  const isCurrentLocation = uvSnapshot?.locationKey === CURRENT_LOCATION_KEY;
+  const firstDay = getDayNumber(isCurrentLocation ? new Date(uvSnapshot.fetchedAt) : now);
+  const endTimestamp = getDayStart(firstDay + 2).getTime();
   return (uvSnapshot?.hourly ?? []).filter(hour => {
     const timestamp = Date.parse(hour.time);
     return timestamp + millisecondsInHour > now.getTime() && timestamp < endTimestamp;

@@ -1,5 +1,6 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { getClockTime } from '../clockTime';
 import { type DayNumber, formatIsoDate, getDayNumber } from '../day';
 
 /** `start` is inclusive and `end` is exclusive. */
@@ -21,4 +22,9 @@ export function getZonedDayRange(date: Date, timeZone: string): TimeRange {
 
 export function isInRange(date: Date, { start, end }: TimeRange): boolean {
   return date >= start && date < end;
+}
+
+/** Returns whether clocks in `timeZone` differ from the device's at `date`. */
+export function isOtherTimeZone(timeZone: string, date: Date): boolean {
+  return getClockTime(toZonedTime(date, timeZone)) !== getClockTime(date);
 }

@@ -17,6 +17,7 @@ export const common = {
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   dayAndTime: '{{day}}, {{time}}',
+  percent: '{{percent}}%',
   timeRange: '{{start}} to {{end}}',
   characterCount: '{{length}} / {{maxLength}}',
   applicationCount_one: '{{count}} application',

@@ -40,7 +40,6 @@ export const data = {
     inProgress: 'The import is still running.',
     validating: 'Checking the file…',
     merging: 'Importing…',
-    percent: '{{percent}}%',
     reviewTitle: 'What will change',
     exportedOn: 'Backup of {{date}}',
     mergeNote:
@@ -81,7 +80,7 @@ export const data = {
     cloudNote: 'If you synced on your last iPhone, turn sync on to bring your history back.',
     fileTitle: 'From a backup file',
     fileDetail: 'A file exported from Daycoat',
-    localCount_zero: 'No applications are on this iPhone yet.',
+    localCount_zero: 'No sunscreen history is on this iPhone yet.',
     localCount_one: '{{count}} application is on this iPhone.',
     localCount_other: '{{count, number}} applications are on this iPhone.',
   },

@@ -2,6 +2,8 @@ export const insights = {
   title: 'Insights',
   emptyTitle: 'A few more days to go',
   emptyMessage: 'Patterns show up once you have logged on {{count}} different days.',
+  summaryOverline: 'You logged on',
+  summaryPeriod: 'of the last {{count}}',
   daysLogged: 'Days logged',
   period: 'Last {{count}} days',
   rate_one: '{{logged}} of {{count}} day',

@@ -8,7 +8,7 @@ export const products = {
   new: 'New product',
   editTitle: 'Edit product',
   name: 'Name',
-  namePlaceholder: 'Daily Face Fluid',
+  namePlaceholder: 'e.g. Face Fluid',
   brand: 'Brand',
   brandPlaceholder: 'Optional',
   form: 'Form',

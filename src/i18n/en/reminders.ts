@@ -12,7 +12,7 @@ export const reminders = {
   },
   test: {
     title: 'Reminders are working',
-    body: 'Touch and hold a reminder to log without opening Daycoat.',
+    body: 'On a real one, touch and hold to log or snooze.',
   },
   actions: { log: 'Log now', snooze: 'Snooze', suppress: 'Done for today' },
   permission: {

@@ -12,7 +12,9 @@ export const waterTimer = {
   expire: 'Just got out',
   intervalNote: 'This timer is separate. Your reapply interval still sets the reapply time.',
   running: 'Water timer ends at {{time}}',
-  expired: 'Reapply now, after swimming or sweating',
+  expired: 'Water and sweat take sunscreen off',
+  reapplyFirst: 'Reapply and log it before you go in again.',
+  sheetTitle: 'Water timer',
   cancelLabel: 'Cancel water timer',
   dismissLabel: 'Dismiss water advice',
 } as const;

@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { LargeTitle } from '../../components/layout/LargeTitle';
 import { useHistory } from '../../hooks/useHistory';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import { useDevice } from '../../hooks/useStoreState';
 import { CARD_GAP } from '../../theme';
 import { MonthCalendar } from './MonthCalendar';
 import { StreakTiles } from './StreakTiles';
 
+/** At the accessibility text sizes, which start above this, a day does not fit its cell. */
+const MAX_CALENDAR_FONT_SCALE = 1.4;
+
 export function HistoryHeader(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const today = useDevice('today');
   const count = useHistory().getApplicationCount();
 
@@ -65,7 +69,7 @@ export function HistoryHeader(): ReactNode {
         </Card>
       ) : (
         <>
-          {!isLargeText && <MonthCalendar />}
+          {fontScale <= MAX_CALENDAR_FONT_SCALE && <MonthCalendar />}
           {addButton}
         </>
       )}

@@ -8,7 +8,7 @@ import { Typography } from '../../components/Typography';
 import type { HistoryItem } from '../../domain/historyList';
 import { useDevice } from '../../hooks/useStoreState';
 import { formatRelativeDay } from '../../i18n/formatDates';
-import { CARD_GAP } from '../../theme';
+import { CARD_GAP, CARD_PADDING } from '../../theme';
 
 /** One slice of a day's card. Each slice is a list item, so a long day is recycled row by row. */
 export function HistoryRow({ item }: { item: HistoryItem }): ReactNode {
@@ -42,6 +42,13 @@ export function HistoryRow({ item }: { item: HistoryItem }): ReactNode {
 const styles = StyleSheet.create({
   dayHeader: { marginTop: CARD_GAP },
   openTop: { paddingTop: 0, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  // The overlap hides the seam that a fractional row height would leave.
+  openBottom: {
+    marginBottom: -1,
+    paddingBottom: CARD_PADDING + 1,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   count: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
 });

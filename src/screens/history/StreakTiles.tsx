@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Typography } from '../../components/Typography';
 import { getCurrentStreak, getLongestStreak } from '../../domain/streak';
 import { useHistory } from '../../hooks/useHistory';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import { useDevice } from '../../hooks/useStoreState';
 import { CARD_GAP, CARD_PADDING } from '../../theme';
 

@@ -50,7 +50,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
             <EmptyState icon="file-import">
               <ProgressBar
                 label={t(`data.import.${state.phase}`)}
-                valueText={t('data.import.percent', { percent: Math.round(state.progress * 100) })}
+                valueText={t('common.percent', { percent: Math.round(state.progress * 100) })}
                 fraction={state.progress}
               />
             </EmptyState>

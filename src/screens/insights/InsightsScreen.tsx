@@ -14,7 +14,11 @@ import { useHistory } from '../../hooks/useHistory';
 import { useDevice, useRecords } from '../../hooks/useStoreState';
 import { TimeOfDayCard, WeekdayCard } from './DistributionCards';
 import { RankingCard } from './RankingCard';
+import { SummaryCard } from './SummaryCard';
 import { YearHeatmap } from './YearHeatmap';
+
+/** The summary falls back to a longer period when this one has no log. */
+const SUMMARY_PERIOD_DAYS = 30;
 
 function InsufficientDataCard({ loggedDayCount }: { loggedDayCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -62,6 +66,9 @@ export function InsightsScreen(): ReactNode {
   const { t } = useTranslation();
   const productsById = useRecords('productsById');
   const insights = buildInsights(useHistory(), useDevice('today'));
+  const summaryRate = insights.rates.find(
+    rate => rate.periodDays >= SUMMARY_PERIOD_DAYS && rate.loggedDayCount > 0,
+  );
   const productCounts = insights.productIdCounts.flatMap(({ value, count }) => {
     const product = productsById.get(value);
     return product ? { label: product.name, count } : [];
@@ -77,6 +84,7 @@ export function InsightsScreen(): ReactNode {
         <InsufficientDataCard loggedDayCount={insights.loggedDayCount} />
       ) : (
         <>
+          {summaryRate && <SummaryCard rate={summaryRate} />}
           <RatesCard rates={insights.rates} />
           <Card
             title={t('insights.year')}

@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect, Text } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { CardContent } from '../../components/Card';
 import { Typography } from '../../components/Typography';
 import { type CalendarWeek, getWeeks } from '../../domain/calendar';
@@ -12,7 +12,8 @@ import { INSIGHTS_DAY_COUNT, type UsageCount } from '../../domain/insights';
 import { useHistory } from '../../hooks/useHistory';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useDevice } from '../../hooks/useStoreState';
-import { fontFamilies, textVariants, useColors } from '../../theme';
+import { useColors } from '../../theme';
+import { ChartLabel } from '../../components/graphics/ChartLabel';
 
 const WEEKS_PER_ROW = 27;
 const LABEL_HEIGHT = 18;
@@ -57,15 +58,12 @@ function HeatmapRow({ weeks, width }: { weeks: CalendarWeek[]; width: number }):
             day !== null && (
               <Fragment key={day}>
                 {getDayStart(day).getDate() === 1 && (
-                  <Text
-                    x={Math.min(weekIndex, WEEKS_PER_ROW - 2) * cellSize}
-                    y={textVariants.small.fontSize}
-                    fill={colors.mutedForeground}
-                    fontFamily={fontFamilies.regular}
-                    fontSize={textVariants.small.fontSize}
+                  <ChartLabel
+                    x={Math.min(weekIndex, WEEKS_PER_ROW - 3) * cellSize}
+                    y={LABEL_HEIGHT - 5}
                   >
                     {format(getDayStart(day), 'MMM')}
-                  </Text>
+                  </ChartLabel>
                 )}
                 <Cell
                   x={weekIndex * cellSize}

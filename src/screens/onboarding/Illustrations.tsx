@@ -12,9 +12,11 @@ import { formatDuration } from '../../i18n/formatValues';
 import { type ColorName, createStyleHook, gradients, radii, useColors } from '../../theme';
 
 const COMPACT_WINDOW_HEIGHT = 820;
+const COMPACT_GRAPHIC_SIZE = 120;
+const GRAPHIC_SIZE = 190;
 
-function useGraphicSize(compactSize = 120): number {
-  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? compactSize : 190;
+function useGraphicSize(compactSize = COMPACT_GRAPHIC_SIZE): number {
+  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? compactSize : GRAPHIC_SIZE;
 }
 
 interface LabelProps {
@@ -31,7 +33,7 @@ function Label({ text, icon, background, color }: LabelProps): ReactNode {
   return (
     <View style={[styles.label, { backgroundColor }]}>
       {icon && <Icon name={icon} color={color} size={13} />}
-      <Typography variant="label" weight="semibold" color={color}>
+      <Typography allowFontScaling={false} variant="label" weight="semibold" color={color}>
         {text}
       </Typography>
     </View>
@@ -78,10 +80,14 @@ export function RemindersIllustration(): ReactNode {
   return (
     <>
       <CountdownRing size={size} fraction={2 / 3}>
-        <Typography variant="heading" color="onGradient">
+        <Typography
+          allowFontScaling={false}
+          variant={size > COMPACT_GRAPHIC_SIZE ? 'title' : 'cardTitle'}
+          color="onGradient"
+        >
           {formatDuration(80, 'narrow')}
         </Typography>
-        <Typography variant="caption" color="onGradientMuted">
+        <Typography allowFontScaling={false} variant="caption" color="onGradientMuted">
           {t('today.status.left')}
         </Typography>
       </CountdownRing>
@@ -91,8 +97,10 @@ export function RemindersIllustration(): ReactNode {
             <Logo size={30} />
           </View>
           <View style={styles.notificationText}>
-            <Typography weight="semibold">{t('reminders.reapply.title')}</Typography>
-            <Typography variant="caption" color="mutedForeground">
+            <Typography allowFontScaling={false} weight="semibold">
+              {t('reminders.reapply.title')}
+            </Typography>
+            <Typography allowFontScaling={false} variant="caption" color="mutedForeground">
               {t('reminders.reapply.body', { time })}
             </Typography>
           </View>
@@ -143,7 +151,7 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.pill,
   },
   logButton: { width: 220, height: 52, marginBottom: 12 },
-  pointer: { position: 'absolute', right: 12, bottom: -22 },
+  pointer: { position: 'absolute', right: 0, bottom: -24 },
   notification: {
     alignSelf: 'stretch',
     gap: 10,

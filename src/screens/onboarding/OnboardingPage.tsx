@@ -12,7 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { RoundButton } from '../../components/RoundButton';
 import { Typography } from '../../components/Typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import { SCREEN_PADDING } from '../../theme';
 import { PageIndicator } from './PageIndicator';
 import { ONBOARDING_STEPS, type OnboardingStep } from './steps';

@@ -22,9 +22,11 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <ScreenScrollView>
         <LargeTitle title={t('settings.title')} overline={t('common.appName')} />
-        <Card title={t('settings.reminders')}>
-          <PermissionBanner />
+        <PermissionBanner />
+        <Card title={t('settings.daily.title')}>
           <DailyReminderRows />
+        </Card>
+        <Card title={t('settings.reapply.title')}>
           <ReapplyReminderRows />
         </Card>
         <NotificationsCard />

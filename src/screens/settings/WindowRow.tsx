@@ -49,7 +49,7 @@ export function WindowRow({ savedWindow, onChange }: WindowRowProps): ReactNode 
 
   return (
     <>
-      <ListRow title={t('settings.reapply.from')}>
+      <ListRow title={t('settings.reapply.hours')}>
         {renderValue('windowStart')}
         <Typography variant="caption" color="mutedForeground">
           {t('settings.reapply.to')}

@@ -8,6 +8,7 @@ import { useAppStore } from '../../hooks/useAppContext';
 import { useReminderState } from '../../hooks/useReminderState';
 import { useDevice } from '../../hooks/useStoreState';
 import { formatTime } from '../../i18n/formatDates';
+import { SyncProblemBanner } from './SyncProblemBanner';
 
 /** Reports what failed in the background, and reminders that cannot notify. */
 export function ProblemBanners(): ReactNode {
@@ -46,6 +47,7 @@ export function ProblemBanners(): ReactNode {
           action={{ label: t('common.dismiss'), onPress: responses.dismissFailure }}
         />
       )}
+      <SyncProblemBanner />
       {unreportedCount > 0 && (
         <Banner
           title={t('today.problems.corrupt', { count: unreportedCount })}

@@ -8,6 +8,7 @@ import { Typography } from '../../components/Typography';
 import { getReapplyStatus } from '../../domain/reminders/reapplyStatus';
 import { getActiveSnooze } from '../../domain/reminders/snooze';
 import { getWaterTimer } from '../../domain/reminders/waterTimer';
+import { useIsNarrowLayout } from '../../hooks/useTextLayout';
 import { useReminderState } from '../../hooks/useReminderState';
 import { useDevice, useRecords } from '../../hooks/useStoreState';
 import { useWeather } from '../../hooks/useWeather';
@@ -26,6 +27,7 @@ export function StatusCard(): ReactNode {
   const applications = useRecords('todayApplications');
   const reminderState = useReminderState();
   const weather = useWeather();
+  const isStacked = useIsNarrowLayout();
 
   const status = getReapplyStatus(reminderState, now);
   const snooze = getActiveSnooze(reminderState, now);
@@ -37,6 +39,7 @@ export function StatusCard(): ReactNode {
     applicationCount: applications.length,
     reapplyIntervalMin: reminderState.settings.reapplyIntervalMin,
     snoozeTime: snooze && new Date(snooze.fireAt),
+    isWaterTimerExpired: waterTimer?.isExpired ?? false,
     protectionHours: protectionRange
       ? {
           start: formatTime(protectionRange.start, locale),
@@ -54,7 +57,7 @@ export function StatusCard(): ReactNode {
       />
       {waterTimer && <WaterTimerBanner timer={waterTimer} />}
       <StatusActions statusKind={status.kind} />
-      <View style={styles.footer}>
+      <View style={isStacked ? styles.stackedFooter : styles.footer}>
         <Typography variant="caption" color="onGradientMuted">
           {t('today.followLabel')}
         </Typography>
@@ -79,4 +82,5 @@ const styles = StyleSheet.create({
     marginTop: -6,
     paddingHorizontal: 4,
   },
+  stackedFooter: { alignItems: 'flex-start', paddingVertical: 6 },
 });

@@ -5,7 +5,7 @@ import { CountdownRing } from '../../components/graphics/CountdownRing';
 import { Logo } from '../../components/graphics/Logo';
 import { Icon } from '../../components/Icon';
 import { Typography } from '../../components/Typography';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import { formatDuration, joinSpokenParts } from '../../i18n/formatValues';
 import type { StatusContent, StatusGraphic } from './statusContent';
 

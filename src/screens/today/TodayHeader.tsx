@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LargeTitle } from '../../components/layout/LargeTitle';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import { useDevice } from '../../hooks/useStoreState';
 import { formatFullDate } from '../../i18n/formatDates';
 import { StreakChip } from './StreakChip';

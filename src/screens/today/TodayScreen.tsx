@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useWeatherRefreshControl } from '../../components/weather/useWeatherRefreshControl';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import { ForecastCard } from './ForecastCard';
 import { ProblemBanners } from './ProblemBanners';
 import { StatusCard } from './StatusCard';

@@ -17,7 +17,7 @@ export function UvCard(): ReactNode {
 
   return (
     <Card
-      title={t('uv.cardTitle')}
+      title={t(weather?.snapshot && !weather.uvDay ? 'uv.lastKnownTitle' : 'uv.cardTitle')}
       accessory={
         weather && (
           <TextButton
@@ -39,7 +39,7 @@ export function UvCard(): ReactNode {
           <WeatherSource snapshot={weather.snapshot} isOffline={weather.isOffline} />
         </>
       ) : (
-        <UvPlaceholder weather={weather} />
+        <UvPlaceholder size="compact" weather={weather} />
       )}
     </Card>
   );

@@ -15,8 +15,8 @@ export function WaterTimerBanner({ timer }: { timer: WaterTimer }): ReactNode {
 
   return (
     <Banner
-      tone={isExpired ? 'warning' : 'overlay'}
-      icon={isExpired ? 'bell' : 'person-swimming'}
+      tone="overlay"
+      icon={isExpired ? 'water' : 'person-swimming'}
       title={isExpired ? t('waterTimer.expired') : t('waterTimer.running', { time })}
       action={{
         label: t(isExpired ? 'common.dismiss' : 'common.cancel'),

@@ -35,6 +35,7 @@ interface StatusContext {
   applicationCount: number;
   reapplyIntervalMin: number;
   snoozeTime: Date | null;
+  isWaterTimerExpired: boolean;
   /** Today's hours with UV 3 or more, already formatted. */
   protectionHours: { start: string; end: string } | null;
 }
@@ -119,9 +120,30 @@ function getIdleContent(status: IdleStatus, context: StatusContext): StatusConte
   };
 }
 
+function getAfterWaterContent(
+  status: CountdownStatus | IdleStatus,
+  { locale }: StatusContext,
+): StatusContent {
+  const time = status.kind === 'counting' && formatTime(status.reapplyTime, locale);
+  return {
+    gradient: 'due',
+    graphic: { kind: 'icon', icon: 'person-swimming', fraction: 0 },
+    headline: i18n.t('today.status.reapplyNow'),
+    headlineVariant: 'title',
+    details: [
+      time
+        ? i18n.t('today.status.unchangedReapplyTime', { time })
+        : formatLastApplied(status, locale),
+    ],
+  };
+}
+
 export function getStatusContent(status: ReapplyStatus, context: StatusContext): StatusContent {
   if (status.kind === 'notLogged') {
     return getNotLoggedContent(context);
+  }
+  if (context.isWaterTimerExpired) {
+    return getAfterWaterContent(status, context);
   }
   return hasReapplyTime(status)
     ? getCountdownContent(status, context)

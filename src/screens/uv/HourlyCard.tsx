@@ -4,6 +4,8 @@ import { Card } from '../../components/Card';
 import { TextButton } from '../../components/TextButton';
 import { useChartModel } from '../../components/weather/chart/useChartModel';
 import { UvRow } from '../../components/weather/UvRow';
+import { findUvHour } from '../../domain/uv/uvSnapshot';
+import { useDevice } from '../../hooks/useStoreState';
 import type { Weather } from '../../hooks/useWeather';
 import { formatUvReading } from '../../i18n/formatValues';
 
@@ -11,6 +13,7 @@ import { formatUvReading } from '../../i18n/formatValues';
 export function HourlyCard({ weather }: { weather: Weather }): ReactNode {
   const { t } = useTranslation();
   const { hours } = useChartModel(weather);
+  const currentHour = findUvHour(hours, useDevice('now'));
   const [isExpanded, setIsExpanded] = useState(false);
   const action = t(isExpanded ? 'uv.hourly.hide' : 'uv.hourly.show');
 
@@ -27,14 +30,19 @@ export function HourlyCard({ weather }: { weather: Weather }): ReactNode {
       }
     >
       {isExpanded &&
-        hours.map(({ time, uv }) => (
-          <UvRow
-            key={time}
-            title={weather.formatLocalTime(time)}
-            uv={uv}
-            accessibilityLabel={`${weather.formatLocalTime(time)}, ${formatUvReading(uv)}`}
-          />
-        ))}
+        hours.map(hour => {
+          const title =
+            hour === currentHour ? t('uv.hourly.now') : weather.formatLocalTime(hour.time);
+          return (
+            <UvRow
+              key={hour.time}
+              title={title}
+              uv={hour.uv}
+              isCurrent={hour === currentHour}
+              accessibilityLabel={`${title}, ${formatUvReading(hour.uv)}`}
+            />
+          );
+        })}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { DayChart, getChartX } from '../../components/weather/chart/DayChart';
 import { formatChartSummary } from '../../components/weather/chart/formatChartSummary';
 import { useChartModel } from '../../components/weather/chart/useChartModel';
-import type { UvHour } from '../../domain/uv/uvSnapshot';
+import { findUvHour, type UvHour } from '../../domain/uv/uvSnapshot';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useDevice } from '../../hooks/useStoreState';
 import type { Weather } from '../../hooks/useWeather';
@@ -33,7 +33,8 @@ export function InteractiveChart({
   const chartProps = { model, width, size: 'detailed' } as const;
   const hourDates = model.hours.map(hour => new Date(hour.time));
   const markerDate = selectedHour ? new Date(selectedHour.time) : now;
-  const markerIndex = closestIndexTo(markerDate, hourDates) ?? 0;
+  const markerIndex =
+    closestIndexTo(findUvHour(model.hours, markerDate)?.time ?? markerDate, hourDates) ?? 0;
   const markerHour = model.hours[markerIndex];
 
   function selectNearestHour({ x }: { x: number }): void {

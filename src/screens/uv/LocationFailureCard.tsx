@@ -2,21 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { showLinkError } from '../../components/toast/showToast';
+import { useOpenSettingsAction } from '../../components/useOpenSettingsAction';
 import { CitySearch } from '../../components/weather/CitySearch';
-import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { useAppStore } from '../../hooks/useAppContext';
 import type { LocationFailure } from '../../services/LocationProvider';
 
 export function LocationFailureCard({ failure }: { failure: LocationFailure }): ReactNode {
   const { t } = useTranslation();
   const { weather } = useAppStore();
-  const { systemUi } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const actions = {
-    locationDenied: {
-      label: t('common.openSettings'),
-      accessibilityLabel: t('common.openSettingsLabel'),
-      onPress: () => systemUi.openAppSettings().catch(showLinkError),
-    },
+    locationDenied: openSettingsAction,
     locationUnavailable: { label: t('common.retry'), onPress: weather.reloadWeather },
   };
 

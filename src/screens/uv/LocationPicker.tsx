@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { RoundButton } from '../../components/RoundButton';
 import { runWrite } from '../../components/toast/showToast';
 import { ToggleButton } from '../../components/ToggleButton';
 import type { SavedCity } from '../../domain/cities/city';
@@ -18,7 +16,6 @@ function formatCityLabel(city: SavedCity, cities: SavedCity[]): string {
 
 export function LocationPicker({ location }: { location: UvLocation }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { locations } = useAppStore().weather;
   const { cities } = useStore(locations.state);
 
@@ -38,12 +35,6 @@ export function LocationPicker({ location }: { location: UvLocation }): ReactNod
           onPress={() => runWrite(() => locations.selectCity(city))}
         />
       ))}
-      <RoundButton
-        hasBorder
-        icon="magnifying-glass"
-        label={t('uv.cities.manage')}
-        onPress={() => navigation.navigate('Cities')}
-      />
     </View>
   );
 }

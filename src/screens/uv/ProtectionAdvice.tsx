@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import type { UvDay } from '../../domain/uv/uvDay';
 import { getAdviceTier, getUvReading } from '../../domain/uv/uvLevel';
+import { useIsLargeText } from '../../hooks/useTextLayout';
 import type { Weather } from '../../hooks/useWeather';
 import { uvLevelColors } from '../../theme';
 
@@ -16,9 +17,10 @@ interface ProtectionAdviceProps {
 /** The hours in which protection is advised, and the advice for the current level. */
 export function ProtectionAdvice({ weather, uvDay }: ProtectionAdviceProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { protectionRange, currentUv } = uvDay;
   const peak = getUvReading(uvDay.peak.uv);
-  const adviceKey = getUvReading(currentUv).index === 0 ? 'night' : getAdviceTier(currentUv);
+  const adviceKey = getUvReading(currentUv).index === 0 ? 'zeroUv' : getAdviceTier(currentUv);
 
   return (
     <>
@@ -31,7 +33,7 @@ export function ProtectionAdvice({ weather, uvDay }: ProtectionAdviceProps): Rea
           })}
           subtitle={t('uv.protectionAdvised')}
         >
-          <Icon name="umbrella-beach" color="primary" size={16} />
+          {!isLargeText && <Icon name="umbrella-beach" color="primary" size={16} />}
         </ListRow>
       )}
       {peak.level === 'low' && (

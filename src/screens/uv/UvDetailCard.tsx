@@ -24,7 +24,7 @@ export function UvDetailCard({ weather, snapshot }: UvDetailCardProps): ReactNod
     if (selectedHour) {
       return t('uv.hourTitle', { time: weather.formatLocalTime(selectedHour.time) });
     }
-    return t(uvDay ? 'uv.nowTitle' : 'uv.cardTitle');
+    return t(uvDay ? 'uv.nowTitle' : 'uv.lastKnownTitle');
   }
 
   return (

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { LargeTitle } from '../../components/layout/LargeTitle';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { RoundButton } from '../../components/RoundButton';
 import { UvPlaceholder } from '../../components/weather/UvPlaceholder';
 import { useWeatherRefreshControl } from '../../components/weather/useWeatherRefreshControl';
 import { useDevice } from '../../hooks/useStoreState';
@@ -18,6 +20,7 @@ import { WeekForecastCard } from './WeekForecastCard';
 
 export function UvScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useDevice('today');
   const locale = useDevice('locale');
   const weather = useWeather();
@@ -27,7 +30,18 @@ export function UvScreen(): ReactNode {
   return (
     <Screen>
       <ScreenScrollView refreshControl={refreshControl}>
-        <LargeTitle title={t('uv.title')} overline={formatFullDate(today, today, locale)} />
+        <LargeTitle
+          title={t('uv.title')}
+          overline={formatFullDate(today, today, locale)}
+          accessory={
+            <RoundButton
+              hasBorder
+              icon="magnifying-glass"
+              label={t('uv.cities.manage')}
+              onPress={() => navigation.navigate('Cities')}
+            />
+          }
+        />
         {weather && <LocationPicker location={weather.location} />}
         {locationFailure && <LocationFailureCard failure={locationFailure} />}
         {weather?.snapshot && (
@@ -35,7 +49,7 @@ export function UvScreen(): ReactNode {
         )}
         {!weather?.snapshot && !locationFailure && (
           <Card title={t('uv.todayTitle')}>
-            <UvPlaceholder weather={weather} />
+            <UvPlaceholder size="detailed" weather={weather} />
           </Card>
         )}
         {weather?.uvDay && <HourlyCard weather={weather} />}

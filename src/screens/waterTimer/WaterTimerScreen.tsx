@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, CardText } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -10,14 +11,17 @@ import { PermissionBanner } from '../../components/PermissionBanner';
 import { ToggleButton } from '../../components/ToggleButton';
 import {
   getDefaultWaterTimerMinutes,
+  getWaterTimer,
   WATER_TIMER_MINUTES,
 } from '../../domain/reminders/waterTimer';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useRecords } from '../../hooks/useStoreState';
+import { useReminderState } from '../../hooks/useReminderState';
+import { useDevice, useRecords } from '../../hooks/useStoreState';
 
 export function WaterTimerScreen(): ReactNode {
   const { t } = useTranslation();
   const { overrides } = useAppStore();
+  const timer = getWaterTimer(useReminderState().overrides, useDevice('now'));
   const productsById = useRecords('productsById');
   const productId = useRecords('todayApplications')[0]?.productId;
   const product = productId ? productsById.get(productId) : undefined;
@@ -25,7 +29,8 @@ export function WaterTimerScreen(): ReactNode {
   const { saveAndClose } = useFormSheet({ isDirty: false });
 
   return (
-    <SheetScreen title={t('waterTimer.title')}>
+    <SheetScreen title={t('waterTimer.sheetTitle')}>
+      {timer?.isExpired && <Banner title={t('waterTimer.reapplyFirst')} />}
       <Card title={t('waterTimer.timerTitle')}>
         <CardText text={t('waterTimer.timerMessage')} />
         <ChipGroup>

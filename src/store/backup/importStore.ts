@@ -25,7 +25,7 @@ export interface ImportReview {
   isSettingsRestoreSuggested: boolean;
 }
 
-export type ImportState =
+type ImportState =
   | { phase: 'idle' | 'readFailed' | 'writeFailed' }
   | { phase: 'validating' | 'merging'; progress: number }
   | { phase: 'invalid'; reason: BackupErrorReason }

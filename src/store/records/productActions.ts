@@ -8,7 +8,7 @@ export interface ProductActions {
   /** Creates the product with `id`, or updates it. */
   saveProduct(id: string, input: ProductInput): void;
   deleteProduct(product: Product): void;
-  /** Removes a deleted product from `quickLogDefaults`, whichever device or import deleted it. */
+  /** Removes a deleted product, and the SPF that it filled in, from `quickLogDefaults`. */
   clearDeletedDefaultProduct(): void;
 }
 
@@ -29,8 +29,10 @@ export function createProductActions(
     clearDeletedDefaultProduct() {
       const { quickLogDefaults } = settings.state.getState();
       const { productsById } = records.state.getState();
-      if (quickLogDefaults.productId && productsById.get(quickLogDefaults.productId)?.deleted) {
-        settings.update({ quickLogDefaults: { ...quickLogDefaults, productId: null } });
+      const product = productsById.get(quickLogDefaults.productId ?? '');
+      if (product?.deleted) {
+        const spf = quickLogDefaults.spf === product.spf ? null : quickLogDefaults.spf;
+        settings.update({ quickLogDefaults: { ...quickLogDefaults, spf, productId: null } });
       }
     },
   };

@@ -36,7 +36,7 @@ export function createOverrideActions(
     return createOverrideOrigin(records.history.getRecentApplication(getDayNumber(now)), now);
   }
 
-  function setWaterTimer(remainingMinutes: number): void {
+  function saveWaterTimer({ remainingMinutes }: { remainingMinutes: number }): void {
     const now = device.refreshClock();
     overrides.update({
       waterResistanceExpiresAt: floorToMinute(addMinutes(now, remainingMinutes)).toISOString(),
@@ -64,12 +64,11 @@ export function createOverrideActions(
         reapplySuppressedDay: getDayNumber(now),
         suppressionOrigin: createOrigin(now),
         snooze: null,
-        waterResistanceExpiresAt: null,
       });
     },
     resumeReapply: () => overrides.update({ reapplySuppressedDay: null }),
-    startWaterTimer: setWaterTimer,
-    expireWaterTimer: () => setWaterTimer(0),
+    startWaterTimer: minutes => saveWaterTimer({ remainingMinutes: minutes }),
+    expireWaterTimer: () => saveWaterTimer({ remainingMinutes: 0 }),
     cancelWaterTimer: () => overrides.update({ waterResistanceExpiresAt: null }),
     requestTestReminder() {
       const fireAt = addSeconds(device.refreshClock(), TEST_REMINDER_DELAY_SECONDS);

@@ -73,7 +73,7 @@ export function createReminderStore(
     const reminders = addReminderText(canRemind ? planReminders(reminderState, now) : [], {
       locale: device.state.getState().locale,
       latestApplication: reminderState.latestApplication,
-      uvSnapshot: weather.getSelectedSnapshot(),
+      uvSnapshot: weather.getLocalSnapshot(),
       cityName: weather.locations.getSelectedLocation()?.city?.name,
     });
     await reconcileReminders(services, reminders);

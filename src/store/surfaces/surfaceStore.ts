@@ -46,7 +46,7 @@ export function createSurfaceStore(
     const now = device.refreshClock();
     const reminderState = reminders.getReminderState(now);
     const { todayApplications } = records.state.getState();
-    const uvSnapshot = weather.getSelectedSnapshot();
+    const uvSnapshot = weather.getLocalSnapshot();
     await Promise.all([
       widgetPublisher.publishSnapshot(
         buildWidgetSnapshot({ reminderState, todayApplications, uvSnapshot }, now),

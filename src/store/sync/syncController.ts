@@ -24,6 +24,7 @@ export interface SyncController {
   metadataState: StoreApi<SyncMetadata>;
   enableSync(): void;
   disableSync(): void;
+  dismissStopReason(): void;
   /** Runs sync when it is on. A failure is reported in the state. */
   syncNow(): Promise<void>;
   /** Calls `syncNow`, except during a delay that the server asked for. */
@@ -127,6 +128,7 @@ export function createSyncController(services: Services, core: CoreStores): Sync
     state,
     metadataState: metadata.state,
     disableSync,
+    dismissStopReason: () => metadata.update({ stopReason: null }),
     syncNow,
     requestSync,
     enableSync() {

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { roundCoordinates } from '../../domain/cities/city';
 import { CURRENT_LOCATION_KEY, type UvLocation } from '../../domain/uv/uvLocation';
 import type { UvSnapshot } from '../../domain/uv/uvSnapshot';
+import { isOtherTimeZone } from '../../domain/uv/zonedDay';
 import { isLocationFailure, type LocationFailure } from '../../services/LocationProvider';
 import type { Services } from '../../services/Services';
 import type { CoreStores } from '../coreStores';
@@ -23,6 +24,8 @@ export interface WeatherStore {
   cache: WeatherCache;
   locations: LocationStore;
   getSelectedSnapshot(): UvSnapshot | null;
+  /** The snapshot for widgets and reminders, which omit a city in another time zone. */
+  getLocalSnapshot(): UvSnapshot | null;
   /** Fetches the selected location's weather. A failure is reported in the state. */
   reloadWeather(): Promise<void>;
   /** Calls `reloadWeather` when the cache has expired or the last request failed. */
@@ -94,11 +97,20 @@ export function createWeatherStore(services: Services, core: CoreStores): Weathe
     }
   }
 
-  function isCacheExpired(locationKey: string): boolean {
+  function isRefreshDue(locationKey: string, shouldRetryFailure: boolean): boolean {
     const { snapshot, forecast } = cache.getEntry(locationKey);
     const now = services.clock.getNow();
+    const failure = state.getState()[locationKey]?.failure;
+    if (failure) {
+      return shouldRetryFailure || (failure === 'forecastFailed' && isExpired(snapshot, now));
+    }
     const { forecastEnabled } = preferences.state.getState();
     return isExpired(snapshot, now) || (forecastEnabled && isExpired(forecast, now));
+  }
+
+  function getSelectedSnapshot(): UvSnapshot | null {
+    const location = locations.getSelectedLocation();
+    return (location && cache.getEntry(location.key).snapshot) ?? null;
   }
 
   locations.state.subscribe(() => cache.retainEntries(getLocationKeys()));
@@ -108,13 +120,16 @@ export function createWeatherStore(services: Services, core: CoreStores): Weathe
     cache,
     locations,
     reloadWeather,
-    getSelectedSnapshot() {
-      const location = locations.getSelectedLocation();
-      return (location && cache.getEntry(location.key).snapshot) ?? null;
+    getSelectedSnapshot,
+    getLocalSnapshot() {
+      const city = locations.getSelectedLocation()?.city;
+      return city && isOtherTimeZone(city.timeZone, services.clock.getNow())
+        ? null
+        : getSelectedSnapshot();
     },
     async refreshWeather({ shouldRetryFailure } = { shouldRetryFailure: true }) {
       const key = locations.getSelectedLocation()?.key;
-      if (key && (state.getState()[key]?.failure ? shouldRetryFailure : isCacheExpired(key))) {
+      if (key && isRefreshDue(key, shouldRetryFailure)) {
         await reloadWeather();
       }
     },

@@ -15,6 +15,7 @@ describe('searchCities', () => {
     ['sydn', 'Sydney'],
     ['janeiro', 'Rio de Janeiro'],
     ['Paris, France', 'Paris'],
+    ['London UK', 'London'],
   ])('matches "%s" to %s first', (query, expectedName) => {
     expect(searchCities(cityList, query)[0]?.name).toBe(expectedName);
   });

@@ -29,3 +29,19 @@ it('is disabled when reapply reminders are off', () => {
 
   expect(getReapplyStatus(state, new Date('2027-06-15T12:00')).kind).toBe('disabled');
 });
+
+describe('with repeats on, after a log at 06:30', () => {
+  const options = { appliedAt: '2027-06-15T06:30', settings: { reapplyRepeatEnabled: true } };
+
+  it('shows no reapply time before the window opens', () => {
+    const status = getReapplyStatus(buildReminderState(options), new Date('2027-06-15T08:59'));
+
+    expect(status.kind).toBe('outsideWindow');
+  });
+
+  it('is due since 08:30 once the window opens', () => {
+    const status = getReapplyStatus(buildReminderState(options), new Date('2027-06-15T09:00'));
+
+    expect(status).toMatchObject({ kind: 'due', reapplyTime: new Date('2027-06-15T08:30') });
+  });
+});

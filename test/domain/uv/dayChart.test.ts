@@ -1,28 +1,28 @@
 import { getChartRange, interpolateUv } from '../../../src/domain/uv/dayChart';
 
 describe('getChartRange', () => {
-  const DAY = { start: new Date('2027-06-15T00:00Z'), end: new Date('2027-06-16T00:00Z') };
+  const DAY_RANGE = { start: new Date('2027-06-15T00:00Z'), end: new Date('2027-06-16T00:00Z') };
 
   it('spans 05:00 to 20:00 by default', () => {
-    expect(getChartRange(DAY, [])).toEqual({
+    expect(getChartRange(DAY_RANGE, [])).toEqual({
       start: new Date('2027-06-15T05:00Z'),
       end: new Date('2027-06-15T20:00Z'),
     });
   });
 
   it('extends to the whole hour after a later date', () => {
-    const { end } = getChartRange(DAY, [new Date('2027-06-15T21:20Z')]);
+    const { end } = getChartRange(DAY_RANGE, [new Date('2027-06-15T21:20Z')]);
 
     expect(end).toEqual(new Date('2027-06-15T22:00Z'));
   });
 
   it('never exceeds the day', () => {
-    expect(getChartRange(DAY, [DAY.start, DAY.end])).toEqual(DAY);
+    expect(getChartRange(DAY_RANGE, [DAY_RANGE.start, DAY_RANGE.end])).toEqual(DAY_RANGE);
   });
 });
 
 describe('interpolateUv', () => {
-  const HOURS = [
+  const UV_HOURS = [
     { time: '2027-06-15T10:00:00Z', uv: 4 },
     { time: '2027-06-15T11:00:00Z', uv: 6 },
   ];
@@ -33,6 +33,6 @@ describe('interpolateUv', () => {
     ['11:30', 6],
     ['12:00', null],
   ])('maps %s to %s', (time, expectedUv) => {
-    expect(interpolateUv(HOURS, new Date(`2027-06-15T${time}Z`))).toBe(expectedUv);
+    expect(interpolateUv(UV_HOURS, new Date(`2027-06-15T${time}Z`))).toBe(expectedUv);
   });
 });

@@ -174,6 +174,15 @@ it('keeps a water timer running over midnight', async () => {
   expect(getPendingTimes(services, 'waterResistance')).toEqual(['00:50']);
 });
 
+it('keeps a water timer running after "Done for today"', async () => {
+  const { store, services } = await launchAndLog();
+  await runAction(() => store.overrides.startWaterTimer(40));
+
+  await runAction(store.overrides.suppressReapplyToday);
+
+  expect(getPendingTimes(services, 'waterResistance')).toEqual(['10:40']);
+});
+
 describe('a test reminder', () => {
   it('is scheduled 5 seconds ahead, even with both reminders off and outside the window', async () => {
     const { store, services } = await launchStore({

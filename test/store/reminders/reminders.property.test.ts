@@ -14,7 +14,7 @@ import {
   type StoreContext,
 } from './reminderCommands';
 
-const PARAMETERS = { seed: 20270615, numRuns: 15 };
+const PROPERTY_TEST_PARAMETERS = { seed: 20270615, numRuns: 15 };
 const ALL_COMMANDS = [...BASIC_COMMANDS, ...SNOOZE_COMMANDS, ...OPTIONAL_FEATURE_COMMANDS];
 
 function listReapplyAndSnoozeReminders({ services: { reminderScheduler } }: StoreContext) {
@@ -64,7 +64,7 @@ describe.each(TIME_ZONE_CASES)('in $timeZone around $date', ({ timeZone, date })
         }
       },
     );
-    await fc.assert(property, PARAMETERS);
+    await fc.assert(property, PROPERTY_TEST_PARAMETERS);
   }
 
   function expectNoneAfterWindowEnd(context: StoreContext) {

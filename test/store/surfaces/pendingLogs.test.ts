@@ -174,7 +174,7 @@ describe('the launch after a crash', () => {
     expect(getTodayApplications(store).map(({ id }) => id)).toEqual(expectedIds);
   });
 
-  it('between a record and the overrides clears "Done for today"', async () => {
+  it('directly after the record is written still clears "Done for today"', async () => {
     const { store, services } = await launchAndLog();
     await runAction(store.overrides.suppressReapplyToday);
     await moveClock(services, '2027-06-15T11:00');

@@ -197,3 +197,15 @@ it('saves a city once when it is selected twice', async () => {
 
   expect(weather.locations.state.getState().cities).toMatchObject([{ name: 'London' }]);
 });
+
+it('still refreshes UV hourly after the forecast has failed', async () => {
+  const { store, clock, uvProvider } = await launchInLondon();
+  jest.spyOn(uvProvider, 'getForecast').mockRejectedValue(new Error('Simulated failure'));
+  store.preferences.update({ forecastEnabled: true });
+  await flushAsyncWork();
+
+  clock.advanceMinutes(60);
+  await flushAsyncWork();
+
+  expect(store.weather.getSelectedSnapshot().fetchedAt).toBe('2027-06-15T10:00:00.000Z');
+});

@@ -3,10 +3,9 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native-svg';
 import { useDevice } from '../../../hooks/useStoreState';
 import { formatHour } from '../../../i18n/formatDates';
-import { fontFamilies, textVariants, useColors } from '../../../theme';
+import { ChartLabel } from '../../graphics/ChartLabel';
 import type { ChartModel } from './useChartModel';
 
 interface TimeAxisProps {
@@ -17,7 +16,6 @@ interface TimeAxisProps {
 
 /** The SVG elements of the hour labels. The first and last hour have none, as it would be cut. */
 export function TimeAxis({ model, y, getX }: TimeAxisProps): ReactNode {
-  const colors = useColors();
   const locale = useDevice('locale');
   const hourCount = differenceInHours(model.range.end, model.range.start);
   const labelStepHours = hourCount > 18 ? 4 : 3;
@@ -27,16 +25,8 @@ export function TimeAxis({ model, y, getX }: TimeAxisProps): ReactNode {
     .map(date => ({ x: getX(date), localDate: toZonedTime(date, model.timeZone) }))
     .filter(({ localDate }) => localDate.getHours() % labelStepHours === 0)
     .map(({ x, localDate }, index) => (
-      <Text
-        key={index}
-        x={x}
-        y={y}
-        textAnchor="middle"
-        fill={colors.mutedForeground}
-        fontFamily={fontFamilies.regular}
-        fontSize={textVariants.small.fontSize}
-      >
+      <ChartLabel key={index} x={x} y={y} textAnchor="middle">
         {formatHour(localDate, locale)}
-      </Text>
+      </ChartLabel>
     ));
 }

@@ -1,9 +1,10 @@
 import { area, curveMonotoneX } from 'd3-shape';
 import { Fragment, type ReactNode, useId } from 'react';
-import { Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
+import { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import { UV_LEVEL_MINIMUMS, type UvLevel } from '../../../domain/uv/uvLevel';
 import type { UvHour } from '../../../domain/uv/uvSnapshot';
-import { fontFamilies, textVariants, useColors, uvLevelColors } from '../../../theme';
+import { useColors, uvLevelColors } from '../../../theme';
+import { ChartLabel } from '../../graphics/ChartLabel';
 
 const GRADIENT_MAX_UV = 12;
 
@@ -58,15 +59,9 @@ export function UvCurve({ hours, maxUv, gridWidth, getX, getY }: UvCurveProps): 
         gridValues.map(uv => (
           <Fragment key={uv}>
             <Line x1={0} x2={gridWidth} y1={getY(uv)} y2={getY(uv)} stroke={colors.divider} />
-            <Text
-              x={gridWidth + 8}
-              y={getY(uv) + 4}
-              fill={colors.mutedForeground}
-              fontFamily={fontFamilies.regular}
-              fontSize={textVariants.small.fontSize}
-            >
+            <ChartLabel x={gridWidth + 6} y={getY(uv) + 4}>
               {uv}
-            </Text>
+            </ChartLabel>
           </Fragment>
         ))}
       <Path d={buildArea(hours) ?? ''} fill={paint} fillOpacity={0.28} />

@@ -30,7 +30,10 @@ export function useChartModel(weather: Weather | null): ChartModel {
   const intervals = applications
     .map(application => new Date(application.appliedAt))
     .filter(appliedAt => isInRange(appliedAt, day))
-    .map(start => ({ start, end: min([getIntervalEnd(start, settings), day.end]) }))
+    .map(start => ({
+      start,
+      end: settings.reapplyEnabled ? min([getIntervalEnd(start, settings), day.end]) : start,
+    }))
     .reverse();
   const range = getChartRange(day, [
     ...dayHours.filter(hour => getUvReading(hour.uv).index > 0).map(hour => new Date(hour.time)),
