@@ -41,6 +41,16 @@ describe.each(Object.entries(codegenConfig.ios.modulesProvider))('%s', (moduleNa
   });
 });
 
+it.each(['Cloud', 'Surfaces', 'Weather'])('calls the selectors that %sModule exports', name => {
+  const swiftSource = readSource(`ios/Daycoat/Modules/${name}Module.swift`);
+  const objcSource = readSource(`ios/Daycoat/Modules/RCTDaycoat${name}.mm`);
+
+  const exportedSelectors = swiftSource.match(/(?<=@objc\()(\w+:)+(?=\)\s+static func)/g);
+  const messages = objcSource.match(new RegExp(`\\[${name}Module [^\\]]+\\]`, 'g'));
+
+  expect(messages.map(message => message.match(/\w+:/g).join(''))).toEqual(exportedSelectors);
+});
+
 it('shows the root component that app.json names', () => {
   expect(readSource('ios/Daycoat/ReactHost.m')).toContain(`WithModuleName:@"${appName}"`);
 });
