@@ -32,23 +32,18 @@ function serializeValue(value: unknown): string {
   return JSON.stringify(value).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 }
 
-/** Serializes in chunks, because one call for a long history would block the screen. */
-async function serializeArray(items: readonly unknown[]): Promise<string> {
-  const parts: string[] = [];
-  await processInChunks(items, chunk => parts.push(serializeValue(chunk).slice(1, -1)));
-  return `[${parts.join(',')}]`;
-}
-
+/** Serializes `applications` in chunks, because one call for a long history would block the screen. */
 export async function serializeBackup(
-  records: RecordSet,
+  { applications, products }: RecordSet,
   settings: Settings,
   now: Date,
 ): Promise<string> {
-  return `{
-  "version": ${BACKUP_VERSION},
-  "exportedAt": ${serializeValue(now)},
-  "applications": ${await serializeArray(records.applications)},
-  "products": ${await serializeArray(records.products)},
-  "settings": ${serializeValue(settings)}
-}`;
+  const parts = [
+    `{"version":${BACKUP_VERSION},"exportedAt":${serializeValue(now)},"applications":[`,
+  ];
+  await processInChunks(applications, (chunk, startIndex) => {
+    parts.push(startIndex > 0 ? ',' : '', serializeValue(chunk).slice(1, -1));
+  });
+  parts.push(`],"products":${serializeValue(products)},"settings":${serializeValue(settings)}}`);
+  return parts.join('');
 }

@@ -1,5 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { Application } from '../application';
+import { setClockTime } from '../clockTime';
 import { getDayNumber, getDayStart } from '../day';
 import {
   getReapplyStatus,
@@ -49,6 +50,9 @@ function getStatusTimestamps(state: ReminderState, now: Date): number[] {
     getWindowExpiry(state.settings, now).getTime(),
     getDayStart(getDayNumber(now) + 1).getTime(),
   ];
+  if (status.kind === 'outsideWindow') {
+    timestamps.push(setClockTime(now, state.settings.windowStart).getTime());
+  }
   if (hasReapplyTime(status)) {
     let timestamp = status.reapplyTime.getTime();
     for (; timestamp > now.getTime(); timestamp -= COUNTDOWN_STEP_MS) {

@@ -16,6 +16,9 @@ import { HistoryRow } from './HistoryRow';
 /** Anchoring the scroll position would push a newly logged day out of view. */
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+/** FlashList mounts rows ahead of a fast scroll. Without a limit they would stay mounted. */
+const MAX_RECYCLED_ROW_COUNT = 15;
+
 function renderItem({ item }: { item: HistoryItem }): ReactElement {
   return <HistoryRow item={item} />;
 }
@@ -47,6 +50,7 @@ export function HistoryScreen(): ReactNode {
         getItemType={item => item.kind}
         ListHeaderComponent={HistoryHeader}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
         contentContainerStyle={styles.content}

@@ -46,7 +46,6 @@ function Cell({ x, y, size, count }: CellProps): ReactNode {
 }
 
 function HeatmapRow({ weeks, width }: { weeks: CalendarWeek[]; width: number }): ReactNode {
-  const colors = useColors();
   const history = useHistory();
   const cellSize = width / WEEKS_PER_ROW;
 

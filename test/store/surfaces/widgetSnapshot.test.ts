@@ -82,3 +82,15 @@ it('removes a deleted entry from the snapshot', async () => {
 
   expect(services.widgetPublisher.snapshot?.applications).toEqual([]);
 });
+
+it('has a due entry at the start of the window after a log at 06:30 with repeats on', async () => {
+  const { services } = await launchAndLog({
+    now: '2027-06-15T06:30',
+    settings: { reapplyRepeatEnabled: true },
+  });
+
+  expect(services.widgetPublisher.snapshot.entries[1]).toMatchObject({
+    date: '2027-06-15T08:00:00.000Z',
+    status: 'due',
+  });
+});
