@@ -9,6 +9,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   iconColor?: ColorName;
   isFilled?: boolean;
+  isInvalid?: boolean;
 }
 
 /** A pill-shaped control that is as wide as its label. */
@@ -17,15 +18,16 @@ export function Chip({
   icon,
   iconColor,
   isFilled = false,
+  isInvalid = false,
   style,
   ...touchableProps
 }: ChipProps): ReactNode {
   const styles = useStyles();
-  const color = isFilled ? 'onPrimary' : 'foreground';
+  const color = isFilled || isInvalid ? 'onPrimary' : 'foreground';
   return (
     <Touchable
       aria-label={label}
-      style={[styles.chip, isFilled && styles.filled, style]}
+      style={[styles.chip, isFilled && styles.filled, isInvalid && styles.invalid, style]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} color={iconColor ?? color} size={13} />}
@@ -53,4 +55,5 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.secondaryBackground,
   },
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },
+  invalid: { borderColor: colors.error, backgroundColor: colors.error },
 }));

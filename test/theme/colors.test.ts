@@ -18,6 +18,7 @@ describe.each(Object.entries(colorsByScheme))('%s scheme', (_scheme, colors) => 
   it.each([
     ...pairWithSurfaces(['foreground', 'mutedForeground', 'primary', 'error']),
     ['onPrimary', 'primary'],
+    ['onPrimary', 'error'],
     ['primary', 'primaryContainer'],
     ['warning', 'warningContainer'],
     ['onAccent', 'accent'],

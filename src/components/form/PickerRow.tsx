@@ -9,17 +9,25 @@ interface ValueButtonProps {
   name: string;
   valueText: string;
   isExpanded: boolean;
+  isInvalid?: boolean;
   onPress(): void;
 }
 
 /** Shows a value, and opens or closes the wheel that changes it. */
-export function ValueButton({ name, valueText, isExpanded, onPress }: ValueButtonProps): ReactNode {
+export function ValueButton({
+  name,
+  valueText,
+  isExpanded,
+  isInvalid,
+  onPress,
+}: ValueButtonProps): ReactNode {
   return (
     <Chip
       aria-label={`${name}, ${valueText}`}
       aria-expanded={isExpanded}
       label={valueText}
       isFilled={isExpanded}
+      isInvalid={isInvalid}
       onPress={onPress}
     />
   );
@@ -29,11 +37,18 @@ interface PickerRowProps {
   title: string;
   icon?: IconName;
   valueText: string;
+  isInvalid?: boolean;
   /** The wheel, shown below the row while it is expanded. */
   children: ReactNode;
 }
 
-export function PickerRow({ title, icon, valueText, children }: PickerRowProps): ReactNode {
+export function PickerRow({
+  title,
+  icon,
+  valueText,
+  isInvalid,
+  children,
+}: PickerRowProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
@@ -42,6 +57,7 @@ export function PickerRow({ title, icon, valueText, children }: PickerRowProps):
           name={title}
           valueText={valueText}
           isExpanded={isExpanded}
+          isInvalid={isInvalid}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </ListRow>

@@ -12,7 +12,7 @@ export const waterTimer = {
   expire: 'Just got out',
   intervalNote: 'This timer is separate. Your reapply interval still sets the reapply time.',
   running: 'Water timer ends at {{time}}',
-  expired: 'Water and sweat take sunscreen off',
+  expired: 'Dry off, then reapply',
   reapplyFirst: 'Reapply and log it before you go in again.',
   sheetTitle: 'Water timer',
   cancelLabel: 'Cancel water timer',

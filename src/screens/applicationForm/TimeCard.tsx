@@ -26,7 +26,12 @@ export function TimeCard({ value, errorMessage, onChange }: TimeCardProps): Reac
 
   return (
     <Card>
-      <PickerRow icon="clock" title={t('application.time')} valueText={valueText}>
+      <PickerRow
+        icon="clock"
+        title={t('application.time')}
+        valueText={valueText}
+        isInvalid={errorMessage !== undefined}
+      >
         <DateTimeWheel
           mode="datetime"
           accessibilityLabel={t('application.time')}

@@ -42,6 +42,7 @@ export function WindowRow({ savedWindow, onChange }: WindowRowProps): ReactNode 
         name={t(`settings.reapply.${field}`)}
         valueText={formatTime(getClockTimeDate(shownWindow[field]), locale)}
         isExpanded={expandedField === field}
+        isInvalid={invalidWindow !== null}
         onPress={() => setExpandedField(expandedField === field ? null : field)}
       />
     );
