@@ -116,14 +116,21 @@ export class HistoryIndex {
     this.applicationCount -= 1;
   }
 
-  /** Sorts only the first day of each streak, because the other days follow from it. */
+  /** A counting sort: logged days are dense, so it is faster than comparing them. */
   private sortLoggedDays(): DayNumber[] {
-    const streakStartDays = [...this.applicationsByDay.keys()]
-      .filter(day => !this.isDayLogged(day - 1))
-      .sort((first, second) => first - second);
+    let firstDay = Infinity;
+    let lastDay = -Infinity;
+    this.applicationsByDay.forEach((_, day) => {
+      firstDay = Math.min(firstDay, day);
+      lastDay = Math.max(lastDay, day);
+    });
+    const isLoggedByOffset = new Uint8Array(Math.max(0, lastDay - firstDay + 1));
+    this.applicationsByDay.forEach((_, day) => {
+      isLoggedByOffset[day - firstDay] = 1;
+    });
     const days: DayNumber[] = [];
-    for (const startDay of streakStartDays) {
-      for (let day = startDay; this.isDayLogged(day); day += 1) {
+    for (let day = firstDay; day <= lastDay; day += 1) {
+      if (isLoggedByOffset[day - firstDay]) {
         days.push(day);
       }
     }
